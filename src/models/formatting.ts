@@ -1,0 +1,38 @@
+import dayjs from 'dayjs';
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+/** For example "1 marker" or "1,200 markers". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Relative within a week of `currentDate` ("2 hours ago"), and a date otherwise ("12 Dec"). */
+export function formatRelativeTime(
+  timestamp: string,
+  currentDate: Date,
+): string {
+  const time = dayjs(timestamp);
+  const now = dayjs(currentDate);
+  const minuteCount = now.diff(time, 'minute');
+  const hourCount = now.diff(time, 'hour');
+  const calendarDayCount = now.startOf('day').diff(time.startOf('day'), 'day');
+
+  if (minuteCount < 0 || calendarDayCount >= 7) {
+    return time.format(time.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+  }
+  if (minuteCount < 1) {
+    return 'just now';
+  }
+  if (hourCount < 1) {
+    return `${formatCount(minuteCount, 'minute')} ago`;
+  }
+  if (hourCount < 24) {
+    return `${formatCount(hourCount, 'hour')} ago`;
+  }
+  return calendarDayCount <= 1 ? 'yesterday' : `${calendarDayCount} days ago`;
+}

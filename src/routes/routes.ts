@@ -1,0 +1,22 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {Coordinate} from '@/models/coordinate';
+
+export type RouteParams = {
+  MapList: undefined;
+  MapView: {mapId: string};
+  MarkerDetail: {markerId: string};
+  MarkerEditor: {markerId: string} | {mapId: string; coordinate: Coordinate};
+  ImageViewer: {markerId: string; imageId: string};
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,4 @@
+export interface ClockService {
+  /** Wall time, which the user can change. */
+  getCurrentDate(): Date;
+}

@@ -1,0 +1,4 @@
+export interface Configuration {
+  /** The native map crashes without a key, so it mounts only when true. */
+  hasMapsKey: boolean;
+}

@@ -1,0 +1,43 @@
+import type {ReactElement, Ref} from 'react';
+import type {EdgeInsets} from 'react-native-safe-area-context';
+
+import type {Coordinate, Region} from '@/models/coordinate';
+import type {MarkerIconId} from '@/models/markerIcons';
+
+export interface MapCanvasMarker extends Coordinate {
+  id: string;
+  /** The marker's accessibility label. */
+  title: string;
+  iconId: MarkerIconId;
+  iconColour: string;
+}
+
+/** Each method works on the viewport: the canvas less its `padding`. */
+export interface MapCanvasHandle {
+  showRegion(region: Region): void;
+  /** Centers the viewport and keeps the zoom level. */
+  panToCoordinate(coordinate: Coordinate): void;
+  isCoordinateVisible(coordinate: Coordinate): Promise<boolean>;
+}
+
+/** The canvas fills its parent and follows the system color scheme. */
+export interface MapCanvasProps {
+  ref?: Ref<MapCanvasHandle>;
+  /** Fitted into the viewport once. It may cross the antimeridian. */
+  initialRegion: Region;
+  /** The edges that controls cover. The provider's logo stays inside them. */
+  padding?: EdgeInsets;
+  markers: readonly MapCanvasMarker[];
+  /** Drawn on top and anchored at its bottom center; others at their center. */
+  selectedMarkerId?: string | null;
+  /** With a stable function, a marker re-renders only when its arguments change. */
+  renderMarker: (marker: MapCanvasMarker, isSelected: boolean) => ReactElement;
+  /** A static map ignores all gestures. */
+  isStatic?: boolean;
+  showsUserLocation?: boolean;
+  onPress?: (coordinate: Coordinate) => void;
+  onLongPress?: (coordinate: Coordinate) => void;
+  onMarkerPress?: (markerId: string) => void;
+  /** Markers are draggable when this is set. */
+  onMarkerDragEnd?: (coordinate: Coordinate) => void;
+}
