@@ -1,0 +1,58 @@
+import {AppText} from './AppText';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {ButtonPair} from './ButtonPair';
+import {Sheet} from './Sheet';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isBusy?: boolean;
+  errorMessage?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isBusy,
+  errorMessage,
+  onConfirm,
+  onCancel,
+}: ConfirmSheetProps) {
+  return (
+    <Sheet
+      title={title}
+      onDismiss={onCancel}
+      footer={
+        <ButtonPair
+          secondary={
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              onPress={onCancel}
+            />
+          }
+          primary={
+            <Button
+              variant="destructive"
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+          }
+        />
+      }>
+      <AppText color="textSecondary">{message}</AppText>
+      {errorMessage !== undefined && (
+        <Banner tone="error" message={errorMessage} />
+      )}
+    </Sheet>
+  );
+}
