@@ -1,0 +1,5 @@
+import type {ClockService} from '@/services/ClockService';
+
+export function createClockService(): ClockService {
+  return {getCurrentDate: () => new Date()};
+}
