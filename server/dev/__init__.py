@@ -1,0 +1,1 @@
+"""Development tools and fakes. Production works without this package."""

@@ -1,0 +1,65 @@
+"""The application factory."""
+
+from typing import Any
+
+from apiflask import APIFlask
+from flask import Response
+from flask.json.provider import DefaultJSONProvider
+from pydantic_core import from_json
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from pinfolio.auth import views as auth_views
+from pinfolio.auth.mailer import Mailer, init_mailer
+from pinfolio.database import init_database
+from pinfolio.error_handlers import init_error_handlers
+from pinfolio.health import views as health_views
+from pinfolio.openapi import init_openapi
+from pinfolio.rate_limits import init_rate_limits
+from pinfolio.routing import views as routing_views
+from pinfolio.routing.engine import RoutingEngine
+from pinfolio.routing.service import init_routing
+from pinfolio.settings import Settings
+from pinfolio.task_queue import init_task_queue
+
+MAX_BODY_BYTES = 16 * 1024
+
+
+class DepthLimitedJSONProvider(DefaultJSONProvider):
+    """Rejects deeply nested JSON with 400, where json.loads raises RecursionError."""
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return from_json(s)
+
+
+def create_app(
+    settings: Settings, *, mailer: Mailer, routing_engine: RoutingEngine | None
+) -> APIFlask:
+    app = APIFlask("pinfolio", title="Pinfolio API", version="1.0.0", docs_path=None)
+    app.json = DepthLimitedJSONProvider(app)
+    app.config.update({name.upper(): value for name, value in settings})
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.after_request(_disable_caching)
+    _trust_proxies(app, settings.trusted_proxy_count)
+
+    init_database(app, settings)
+    init_rate_limits(app, settings)
+    init_task_queue(app, settings)
+    init_error_handlers(app)
+    init_openapi(app)
+    init_mailer(app, mailer)
+    init_routing(app, routing_engine)
+
+    app.register_blueprint(auth_views.blueprint)
+    app.register_blueprint(health_views.blueprint)
+    app.register_blueprint(routing_views.blueprint)
+    return app
+
+
+def _trust_proxies(app: Any, proxy_count: int) -> None:
+    # app is Any because Flask installs middleware by assigning to a method, which mypy rejects.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+
+
+def _disable_caching(response: Response) -> Response:
+    response.headers["Cache-Control"] = "no-store"
+    return response

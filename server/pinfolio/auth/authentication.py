@@ -1,0 +1,16 @@
+"""Bearer token authentication, for @blueprint.auth_required(token_auth)."""
+
+from typing import cast
+
+from apiflask import HTTPTokenAuth
+
+from pinfolio.auth.models import AccountSession
+from pinfolio.auth.service import find_session
+
+token_auth = HTTPTokenAuth(description="The token that POST /auth/verify returns.")
+token_auth.verify_token(find_session)
+
+
+def get_current_session() -> AccountSession:
+    """Return the session of the request. Valid only in a view that requires token_auth."""
+    return cast(AccountSession, token_auth.current_user)

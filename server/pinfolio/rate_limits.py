@@ -1,0 +1,42 @@
+"""Rate limits, counted in Redis. While Redis is unreachable, every limited request fails."""
+
+import math
+import time
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
+
+from flask import Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+from pinfolio.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+def get_client_key() -> str:
+    """Return the client's IPv4 address, or its IPv6 /64 network, all of which one host can use."""
+    remote_address = get_remote_address()
+    try:
+        address = IPv6Address(remote_address)
+    except AddressValueError:
+        return remote_address
+    network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
+
+
+limiter = Limiter(get_client_key, swallow_errors=False, in_memory_fallback_enabled=False)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
+        "key_prefix": f"{settings.redis_key_prefix}:limits",
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    limiter.init_app(app)
+
+
+def get_retry_after_seconds(reset_timestamp: float) -> int:
+    return max(1, math.ceil(reset_timestamp - time.time()))
