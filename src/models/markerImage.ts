@@ -1,9 +1,13 @@
-/** An immutable JPEG in app storage. */
-export interface ImageFile {
-  /** Relative to the document directory, whose path changes on iOS updates. */
-  relativePath: string;
+/** In pixels. */
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+/** An immutable JPEG in app storage. */
+export interface ImageFile extends ImageSize {
+  /** Relative to the document directory, whose path changes on iOS updates. */
+  relativePath: string;
   sizeBytes: number;
   sha256: string;
 }
