@@ -1,0 +1,130 @@
+import {v4 as createUuid} from 'uuid';
+
+import {assertWithinLimit} from '@/models/errors';
+import type {ImageFile, ImageSize, MarkerImage} from '@/models/markerImage';
+
+import {type DatabaseReader, type Transaction, selectCount} from './database';
+
+const FROM_IMAGES_OF_MAP = `
+  FROM marker_images JOIN markers ON markers.id = marker_id
+  WHERE map_id = ?`;
+
+export function listMarkerImages(
+  reader: DatabaseReader,
+  markerId: string,
+): Promise<MarkerImage[]> {
+  return reader.selectRows(
+    `SELECT id, marker_id AS markerId, relative_path AS relativePath,
+       width, height, size_bytes AS sizeBytes, sha256,
+       sort_index AS sortIndex, created_at AS createdAt
+     FROM marker_images WHERE marker_id = ? ORDER BY sort_index`,
+    [markerId],
+  );
+}
+
+export function countMapBookImages(
+  reader: DatabaseReader,
+  mapId: string,
+): Promise<number> {
+  return selectCount(reader, `SELECT count(*) AS count ${FROM_IMAGES_OF_MAP}`, [
+    mapId,
+  ]);
+}
+
+export async function listMapBookImagePaths(
+  reader: DatabaseReader,
+  mapId: string,
+): Promise<string[]> {
+  const rows = await reader.selectRows<{relativePath: string}>(
+    `SELECT relative_path AS relativePath ${FROM_IMAGES_OF_MAP}`,
+    [mapId],
+  );
+  return rows.map(row => row.relativePath);
+}
+
+export async function findImageSize(
+  reader: DatabaseReader,
+  relativePath: string,
+): Promise<ImageSize | null> {
+  const [size] = await reader.selectRows<ImageSize>(
+    'SELECT width, height FROM marker_images WHERE relative_path = ?',
+    [relativePath],
+  );
+  return size ?? null;
+}
+
+/** Returns the members of `relativePaths` that no row refers to. */
+export async function filterUnreferencedPaths(
+  reader: DatabaseReader,
+  relativePaths: readonly string[],
+): Promise<string[]> {
+  const rows = await reader.selectRows<{value: string}>(
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM marker_images WHERE relative_path = value)`,
+    [JSON.stringify(relativePaths)],
+  );
+  return rows.map(row => row.value);
+}
+
+/**
+ * Makes `images` the marker's ordered images, and resolves with the paths of
+ * the rows that it deleted. A retained image keeps its id.
+ */
+export async function setMarkerImages(
+  transaction: Transaction,
+  markerId: string,
+  images: readonly ImageFile[],
+  timestamp: string,
+): Promise<string[]> {
+  assertWithinLimit('images', images.length);
+  const deletedRows = await transaction.selectRows<{relativePath: string}>(
+    `DELETE FROM marker_images
+     WHERE marker_id = ? AND relative_path NOT IN (SELECT value FROM json_each(?))
+     RETURNING relative_path AS relativePath`,
+    [markerId, JSON.stringify(images.map(image => image.relativePath))],
+  );
+
+  const retainedImages = await listMarkerImages(transaction, markerId);
+  for (const [sortIndex, image] of images.entries()) {
+    const retainedImage = retainedImages.find(
+      ({relativePath}) => relativePath === image.relativePath,
+    );
+    if (retainedImage === undefined) {
+      await insertImageRow(transaction, {
+        ...image,
+        id: createUuid(),
+        markerId,
+        sortIndex,
+        createdAt: timestamp,
+      });
+    } else if (retainedImage.sortIndex !== sortIndex) {
+      await transaction.execute(
+        'UPDATE marker_images SET sort_index = ? WHERE id = ?',
+        [sortIndex, retainedImage.id],
+      );
+    }
+  }
+  return deletedRows.map(row => row.relativePath);
+}
+
+function insertImageRow(
+  transaction: Transaction,
+  image: MarkerImage,
+): Promise<void> {
+  return transaction.execute(
+    `INSERT INTO marker_images (id, marker_id, relative_path, width, height,
+       size_bytes, sha256, sort_index, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      image.id,
+      image.markerId,
+      image.relativePath,
+      image.width,
+      image.height,
+      image.sizeBytes,
+      image.sha256,
+      image.sortIndex,
+      image.createdAt,
+    ],
+  );
+}

@@ -1,0 +1,42 @@
+import {StorageFullError} from '@/models/errors';
+import type {ImageSize} from '@/models/markerImage';
+import type {ResizeOptions} from '@/services/ImageResizerService';
+import type {Services} from '@/services/Services';
+
+export type ImageServices = Pick<Services, 'files' | 'imageResizer'>;
+
+/** Far more than one image needs, because Android counts reserved blocks as free. */
+const MIN_FREE_SPACE_BYTES = 50 * 1024 * 1024;
+
+/** Writes a resized JPEG of `sourcePath` to `destinationPath`, which must not exist. */
+export async function writeResizedImage(
+  {files, imageResizer}: ImageServices,
+  sourcePath: string,
+  destinationPath: string,
+  options: ResizeOptions,
+): Promise<ImageSize> {
+  // The iOS resizer raises an uncaught native exception when its write fails.
+  const freeSpaceBytes = await files.getFreeSpaceBytes();
+  if (freeSpaceBytes < MIN_FREE_SPACE_BYTES) {
+    throw new StorageFullError(
+      `freeSpaceBytes is ${freeSpaceBytes}; minimum is ${MIN_FREE_SPACE_BYTES}`,
+    );
+  }
+
+  const {path, width, height} = await imageResizer.resizeToJpeg(
+    sourcePath,
+    options,
+  );
+  try {
+    await files.createDirectory(getParentDirectory(destinationPath));
+    await files.moveFile(path, destinationPath);
+  } catch (error) {
+    await files.deletePath(path);
+    throw error;
+  }
+  return {width, height};
+}
+
+function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
