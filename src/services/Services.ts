@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, PropsWithChildren} from 'react';
 
 import type {ClipboardService} from './ClipboardService';
 import type {ClockService} from './ClockService';
@@ -27,4 +27,6 @@ export interface Services {
   location: LocationService;
   splashScreen: SplashScreenService;
   MapCanvas: ComponentType<MapCanvasProps>;
+  /** Provides the insets and frame contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
