@@ -1,0 +1,2 @@
+export {MapAppSheet} from './MapAppSheet';
+export {useMapAppChooser} from './useMapAppChooser';

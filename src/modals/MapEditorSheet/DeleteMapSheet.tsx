@@ -1,0 +1,47 @@
+import {ConfirmSheet} from '@/components/ConfirmSheet';
+import {useDeleteMapBook, useMapBookImageCount} from '@/hooks/mapBooks';
+import {useShowToast} from '@/hooks/useShowToast';
+import type {MapBookSummary} from '@/models/mapBook';
+
+import {getDeleteWarning} from './messages';
+
+interface DeleteMapSheetProps {
+  mapBook: MapBookSummary;
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+export function DeleteMapSheet({
+  mapBook,
+  onDeleted,
+  onCancel,
+}: DeleteMapSheetProps) {
+  const {data: imageCount = 0} = useMapBookImageCount(mapBook.id);
+  const deleteMapBook = useDeleteMapBook();
+  const showToast = useShowToast();
+
+  function confirmDelete() {
+    deleteMapBook.mutate(mapBook.id, {
+      onSuccess: () => {
+        showToast('Map deleted');
+        onDeleted();
+      },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Delete “${mapBook.name}”?`}
+      message={getDeleteWarning(mapBook.markerCount, imageCount)}
+      confirmLabel="Delete"
+      isBusy={deleteMapBook.isPending}
+      errorMessage={
+        deleteMapBook.isError
+          ? 'Couldn’t delete this map. Try again.'
+          : undefined
+      }
+      onConfirm={confirmDelete}
+      onCancel={onCancel}
+    />
+  );
+}

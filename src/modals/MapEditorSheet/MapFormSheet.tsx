@@ -1,0 +1,139 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactNode} from 'react';
+import {useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Banner} from '@/components/Banner';
+import {Button} from '@/components/Button';
+import {ButtonPair} from '@/components/ButtonPair';
+import {ColorSwatches} from '@/components/ColorSwatches';
+import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
+import {FormTextField} from '@/components/FormTextField';
+import {MapTile} from '@/components/MapTile';
+import {Sheet} from '@/components/Sheet';
+import type {Coordinate} from '@/models/coordinate';
+import {MAX_MAP_NAME_LENGTH, MAX_MAP_PURPOSE_LENGTH} from '@/models/limits';
+import {
+  type MapBookFields,
+  type MapBookFormValues,
+  mapBookFormSchema,
+} from '@/models/mapBookForm';
+
+import {getSaveErrorMessage} from './messages';
+
+interface MapFormSheetProps {
+  title: string;
+  initialValues: MapBookFormValues;
+  markerCoordinates: readonly Coordinate[] | undefined;
+  isSaving: boolean;
+  saveError: Error | null;
+  onSave: (fields: MapBookFields) => void;
+  onClose: () => void;
+  /** Shown below the fields. */
+  extraAction?: ReactNode;
+  /** Shown instead of the form, which keeps its input. */
+  replacementSheet?: ReactNode;
+}
+
+export function MapFormSheet({
+  title,
+  initialValues,
+  markerCoordinates,
+  isSaving,
+  saveError,
+  onSave,
+  onClose,
+  extraAction,
+  replacementSheet,
+}: MapFormSheetProps) {
+  const {
+    control,
+    handleSubmit,
+    formState: {isDirty, isSubmitting},
+  } = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(mapBookFormSchema),
+  });
+  const {field: colourField} = useController({control, name: 'colour'});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+  if (replacementSheet) {
+    return replacementSheet;
+  }
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardChangesSheet
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      titleAccessory={
+        <MapTile
+          color={colourField.value}
+          coordinates={markerCoordinates}
+          size={48}
+        />
+      }
+      onDismiss={requestClose}
+      footer={
+        <>
+          {saveError && (
+            <Banner tone="error" message={getSaveErrorMessage(saveError)} />
+          )}
+          <ButtonPair
+            secondary={
+              <Button
+                variant="secondary"
+                label="Cancel"
+                onPress={requestClose}
+              />
+            }
+            primary={
+              <Button
+                label="Save"
+                isBusy={isSubmitting || isSaving}
+                onPress={handleSubmit(fields => onSave(fields))}
+              />
+            }
+          />
+        </>
+      }>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Weekend in Rome"
+        lengthLimit={MAX_MAP_NAME_LENGTH}
+        autoFocus={initialValues.name === ''}
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="purpose"
+        label="Purpose (optional)"
+        placeholder="What is this map for?"
+        lengthLimit={MAX_MAP_PURPOSE_LENGTH}
+        multiline
+        className="min-h-[72px]"
+      />
+      <View className="gap-1">
+        <AppText aria-hidden variant="label" color="textSecondary">
+          Colour
+        </AppText>
+        <ColorSwatches
+          selectedHex={colourField.value}
+          onSelect={colourField.onChange}
+        />
+      </View>
+      {extraAction}
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import {useCreateMapBook, useMapBooks} from '@/hooks/mapBooks';
+import {findLeastUsedColor} from '@/models/palette';
+
+import {MapFormSheet} from './MapFormSheet';
+
+interface NewMapSheetProps {
+  onCreated: (mapId: string) => void;
+  onClose: () => void;
+}
+
+export function NewMapSheet({onCreated, onClose}: NewMapSheetProps) {
+  const {data: mapBooks = []} = useMapBooks();
+  const createMapBook = useCreateMapBook();
+  const colour = findLeastUsedColor(mapBooks.map(mapBook => mapBook.colour));
+
+  return (
+    <MapFormSheet
+      title="New map"
+      initialValues={{name: '', purpose: '', colour}}
+      markerCoordinates={[]}
+      isSaving={createMapBook.isPending}
+      saveError={createMapBook.error}
+      onSave={fields =>
+        createMapBook.mutate(fields, {
+          onSuccess: mapBook => onCreated(mapBook.id),
+        })
+      }
+      onClose={onClose}
+    />
+  );
+}

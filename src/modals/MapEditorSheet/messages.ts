@@ -1,0 +1,31 @@
+import {LimitExceededError, StorageFullError} from '@/models/errors';
+import {formatCount} from '@/models/formatting';
+import {MAX_MAP_BOOKS} from '@/models/limits';
+
+export const MAP_LIMIT_MESSAGE = `You have ${MAX_MAP_BOOKS} maps, the most you can keep. Delete one to add another.`;
+
+export function getSaveErrorMessage(error: Error): string {
+  if (error instanceof LimitExceededError) {
+    return MAP_LIMIT_MESSAGE;
+  }
+  if (error instanceof StorageFullError) {
+    return 'Your phone’s storage is full. Free up some space and try again.';
+  }
+  return 'Couldn’t save this map. Try again.';
+}
+
+export function getDeleteWarning(
+  markerCount: number,
+  imageCount: number,
+): string {
+  const consequence = 'This can’t be undone.';
+  if (markerCount === 0) {
+    return consequence;
+  }
+  const markers = formatCount(markerCount, 'marker');
+  const contents =
+    imageCount === 0
+      ? markers
+      : `${markers} and ${formatCount(imageCount, 'photo')}`;
+  return `Its ${contents} will be deleted too. ${consequence}`;
+}
