@@ -1,0 +1,1 @@
+export {MapListScreen} from './MapListScreen';
