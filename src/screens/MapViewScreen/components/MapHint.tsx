@@ -1,0 +1,64 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Pointer from 'lucide-react-native/icons/pointer';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import type {LabeledAction} from '@/components/LabeledAction';
+import {FLOATING_SHADOW} from '@/theme/shadows';
+
+import type {MarkerFilterState} from '../hooks/useMarkerFilter';
+import {getEmptyMapText, getNoMatchText} from '../messages';
+
+interface MapHintProps {
+  filter: MarkerFilterState;
+}
+
+/** Explains why the map shows no markers. */
+export function MapHint({filter}: MapHintProps) {
+  if (filter.totalMarkerCount === 0) {
+    return <HintCard glyph={Pointer} {...getEmptyMapText(true)} />;
+  }
+  if (filter.matchingMarkers.length === 0) {
+    return (
+      <HintCard
+        glyph={SearchX}
+        {...getNoMatchText(filter.selectedTagNames.length)}
+        action={{label: 'Clear filters', onPress: filter.clearFilter}}
+      />
+    );
+  }
+  return null;
+}
+
+interface HintCardProps {
+  glyph: LucideIcon;
+  title: string;
+  message: string;
+  action?: LabeledAction;
+}
+
+function HintCard({glyph, title, message, action}: HintCardProps) {
+  return (
+    <View
+      style={FLOATING_SHADOW}
+      className="mx-3 gap-3 rounded-xl border border-floatingBorder bg-surface p-4">
+      <View className="flex-row items-center gap-3">
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-accentSoft">
+          <Icon glyph={glyph} size={24} color="accent" />
+        </View>
+        <View className="flex-1">
+          <AppText role="heading" variant="bodyStrong">
+            {title}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {action && <Button {...action} variant="secondary" size="compact" />}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {useAtom} from 'jotai';
+import {useState} from 'react';
+
+import {isLocationNoticeDismissedAtom} from '@/atoms/locationNotice';
+import {useLocationPermission} from '@/hooks/useLocationPermission';
+import {useLocationRequest} from '@/hooks/useLocationRequest';
+import type {Coordinate} from '@/models/coordinate';
+import type {LocationResult} from '@/services/LocationService';
+
+type LocationPurpose = 'addMarker' | 'centerMap';
+
+export type LocationFailure = Exclude<LocationResult['status'], 'found'>;
+
+export interface MapLocation {
+  isPermissionGranted: boolean;
+  pendingPurpose: LocationPurpose | null;
+  /** Null once dismissed. */
+  failure: LocationFailure | null;
+  /** True if `failure` answers a button press, and is not only the known permission state. */
+  hasRequested: boolean;
+  requestLocation: (
+    purpose: LocationPurpose,
+    onFound: (coordinate: Coordinate) => void,
+  ) => void;
+  dismissFailure: () => void;
+}
+
+export function useMapLocation(): MapLocation {
+  const navigation = useNavigation();
+  const {permission, refreshPermission} = useLocationPermission();
+  const request = useLocationRequest();
+  const [purpose, setPurpose] = useState<LocationPurpose | null>(null);
+  const [isDismissed, setIsDismissed] = useAtom(isLocationNoticeDismissedAtom);
+
+  function requestLocation(
+    nextPurpose: LocationPurpose,
+    onFound: (coordinate: Coordinate) => void,
+  ) {
+    setPurpose(nextPurpose);
+    setIsDismissed(false);
+    request.mutate(undefined, {
+      onSuccess: result => {
+        // A fix can take seconds, and the user may have opened another screen since.
+        if (result.status === 'found' && navigation.isFocused()) {
+          onFound(result.coordinate);
+        }
+      },
+      onSettled: refreshPermission,
+    });
+  }
+
+  function getFailure(): LocationFailure | null {
+    const status = request.isError ? 'timeout' : request.data?.status;
+    if (status === 'servicesDisabled' || status === 'timeout') {
+      return status;
+    }
+    const isDenied =
+      permission === 'denied' ||
+      (status === 'denied' && permission !== 'granted');
+    return isDenied ? 'denied' : null;
+  }
+
+  return {
+    isPermissionGranted: permission === 'granted',
+    pendingPurpose: request.isPending ? purpose : null,
+    failure: isDismissed ? null : getFailure(),
+    hasRequested: purpose !== null,
+    requestLocation,
+    dismissFailure: () => setIsDismissed(true),
+  };
+}

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useServices} from '@/services/ServicesContext';
+
+import type {LocationFailure, MapLocation} from './useMapLocation';
+
+export type MapNotice = 'limit' | 'noMapsKey' | 'offline' | LocationFailure;
+
+interface MapNoticeState {
+  notice: MapNotice | null;
+  /** Undefined for a notice that lasts as long as its cause. */
+  dismissNotice: (() => void) | undefined;
+  restoreLimitNotice: () => void;
+}
+
+/** Selects the one banner that the screen shows. */
+export function useMapNotice(
+  isFull: boolean,
+  location: MapLocation,
+): MapNoticeState {
+  const {hasMapsKey} = useServices().configuration;
+  const isOnline = useIsOnline();
+  const [isLimitDismissed, setIsLimitDismissed] = useState(false);
+
+  // In order of priority. The answer to a button press is never hidden by a standing notice.
+  const candidates: {
+    notice: MapNotice | null;
+    applies: boolean;
+    dismiss?: () => void;
+  }[] = [
+    {
+      notice: location.failure,
+      applies: location.hasRequested,
+      dismiss: location.dismissFailure,
+    },
+    {
+      notice: 'limit',
+      applies: isFull && !isLimitDismissed,
+      dismiss: () => setIsLimitDismissed(true),
+    },
+    {notice: 'noMapsKey', applies: !hasMapsKey},
+    {notice: 'offline', applies: !isOnline},
+    {notice: location.failure, applies: true, dismiss: location.dismissFailure},
+  ];
+  const shown = candidates.find(
+    ({notice, applies}) => notice !== null && applies,
+  );
+
+  function restoreLimitNotice() {
+    location.dismissFailure();
+    setIsLimitDismissed(false);
+  }
+
+  return {
+    notice: shown?.notice ?? null,
+    dismissNotice: shown?.dismiss,
+    restoreLimitNotice,
+  };
+}

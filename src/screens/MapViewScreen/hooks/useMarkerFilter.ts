@@ -1,0 +1,74 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+
+import type {Marker} from '@/models/marker';
+import {filterMarkers} from '@/models/search';
+import {type Tag, countTags} from '@/models/tag';
+
+const NO_MARKERS: Marker[] = [];
+
+export interface MarkerFilterState {
+  searchText: string;
+  /** The text behind `matchingMarkers`. It lags so that typing is never blocked. */
+  appliedSearchText: string;
+  /** The tags of this map, most used first. */
+  tags: Tag[];
+  selectedTagNames: string[];
+  isActive: boolean;
+  totalMarkerCount: number;
+  matchingMarkers: Marker[];
+  setSearchText: (text: string) => void;
+  toggleTag: (tagName: string) => void;
+  clearFilter: () => void;
+}
+
+export function useMarkerFilter(
+  markers: Marker[] = NO_MARKERS,
+): MarkerFilterState {
+  const [searchText, setSearchText] = useState('');
+  const [toggledTagNames, setToggledTagNames] = useState<string[]>([]);
+  const appliedSearchText = useDeferredValue(searchText.trim());
+
+  const tags = useMemo(() => countTags(markers), [markers]);
+  // A tag that has left the map has no chip to deselect it with.
+  const selectedTagNames = useMemo(
+    () =>
+      toggledTagNames.filter(tagName =>
+        tags.some(({name}) => name === tagName),
+      ),
+    [toggledTagNames, tags],
+  );
+  const matchingMarkers = useMemo(
+    () =>
+      filterMarkers(markers, {
+        searchText: appliedSearchText,
+        tagNames: selectedTagNames,
+      }),
+    [markers, appliedSearchText, selectedTagNames],
+  );
+
+  function toggleTag(tagName: string) {
+    setToggledTagNames(
+      selectedTagNames.includes(tagName)
+        ? selectedTagNames.filter(name => name !== tagName)
+        : [...selectedTagNames, tagName],
+    );
+  }
+
+  function clearFilter() {
+    setSearchText('');
+    setToggledTagNames([]);
+  }
+
+  return {
+    searchText,
+    appliedSearchText,
+    tags,
+    selectedTagNames,
+    isActive: appliedSearchText !== '' || selectedTagNames.length > 0,
+    totalMarkerCount: markers.length,
+    matchingMarkers,
+    setSearchText,
+    toggleTag,
+    clearFilter,
+  };
+}

@@ -1,0 +1,23 @@
+interface StatusText {
+  title: string;
+  message: string;
+}
+
+export function getEmptyMapText(hasMap: boolean): StatusText {
+  return {
+    title: 'Add your first marker',
+    message: hasMap
+      ? 'Touch and hold anywhere on the map.'
+      : 'Tap “Add at my location” to save where you are.',
+  };
+}
+
+export function getNoMatchText(selectedTagCount: number): StatusText {
+  return {
+    title: 'No markers match',
+    message:
+      selectedTagCount > 0
+        ? 'A marker needs every selected tag.'
+        : 'Search looks in titles, notes and tags.',
+  };
+}

@@ -1,0 +1,72 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapIcon from 'lucide-react-native/icons/map';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import {Banner} from '@/components/Banner';
+import type {LabeledAction} from '@/components/LabeledAction';
+import {MAX_MARKERS_PER_MAP} from '@/models/limits';
+import {useServices} from '@/services/ServicesContext';
+
+import type {MapNotice} from '../hooks/useMapNotice';
+
+const BANNERS = {
+  limit: {
+    tone: 'warning',
+    glyph: TriangleAlert,
+    message: `This map has ${MAX_MARKERS_PER_MAP} markers, the most it can hold.`,
+  },
+  noMapsKey: {
+    glyph: MapIcon,
+    message:
+      'This copy of Pinfolio has no Google Maps key, so your markers are shown as a list.',
+  },
+  offline: {
+    glyph: WifiOff,
+    message: 'The map needs connection. Your markers are still here.',
+  },
+  denied: {
+    glyph: LocateOff,
+    message: 'Location is off, so the map shows your markers instead.',
+  },
+  servicesDisabled: {
+    glyph: LocateOff,
+    message: 'Turn on location services to see where you are.',
+  },
+  timeout: {
+    tone: 'warning',
+    glyph: LocateOff,
+    message: 'Couldn’t find your location. Touch and hold the map instead.',
+  },
+} as const;
+
+interface NoticeSectionProps {
+  notice: MapNotice;
+  isListMode: boolean;
+  onDismiss: (() => void) | undefined;
+  onShowList: () => void;
+}
+
+export function NoticeSection({
+  notice,
+  isListMode,
+  onDismiss,
+  onShowList,
+}: NoticeSectionProps) {
+  const {externalLinks} = useServices();
+
+  const actions: Partial<Record<MapNotice, LabeledAction>> = {
+    denied: {label: 'Settings', onPress: () => externalLinks.openAppSettings()},
+    offline: isListMode ? undefined : {label: 'Show list', onPress: onShowList},
+  };
+
+  return (
+    <Banner
+      {...BANNERS[notice]}
+      action={actions[notice]}
+      onDismiss={onDismiss}
+      isFloating={!isListMode}
+      className="mx-3 mb-2"
+    />
+  );
+}
