@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {ScrollView} from 'react-native';
+
+import {IconButton} from '@/components/IconButton';
+import {Screen} from '@/components/Screen';
+import {TopBar} from '@/components/TopBar';
+import {MapAppSheet, useMapAppChooser} from '@/modals/MapAppSheet';
+import type {MarkerWithImages} from '@/models/marker';
+
+import {DeleteMarkerSheet} from './components/DeleteMarkerSheet';
+import {ActionsSection} from './sections/ActionsSection';
+import {ContactSection} from './sections/ContactSection';
+import {HeaderSection} from './sections/HeaderSection';
+import {ImagesSection} from './sections/ImagesSection';
+import {NoteSection} from './sections/NoteSection';
+
+/** The scroll offset at which the header's title has left the screen. */
+const TITLE_SCROLL_OFFSET = 44;
+
+interface MarkerDetailContentProps {
+  marker: MarkerWithImages;
+}
+
+export function MarkerDetailContent({marker}: MarkerDetailContentProps) {
+  const navigation = useNavigation();
+  const {openInMapApp, sheetProps} = useMapAppChooser();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isTitleInBar, setIsTitleInBar] = useState(false);
+  const openEditor = () =>
+    navigation.navigate('MarkerEditor', {markerId: marker.id});
+
+  return (
+    <Screen
+      overlay={
+        <>
+          {sheetProps && <MapAppSheet {...sheetProps} />}
+          {isConfirmingDelete && (
+            <DeleteMarkerSheet
+              marker={marker}
+              onDeleted={navigation.goBack}
+              onCancel={() => setIsConfirmingDelete(false)}
+            />
+          )}
+        </>
+      }>
+      <TopBar
+        dismissKind="back"
+        onDismiss={navigation.goBack}
+        title={isTitleInBar ? marker.title : undefined}>
+        <IconButton glyph={Pencil} label="Edit marker" onPress={openEditor} />
+        <IconButton
+          glyph={Trash}
+          label="Delete marker"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </TopBar>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={event =>
+          setIsTitleInBar(
+            event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET,
+          )
+        }
+        contentContainerClassName="gap-4 pb-4 pt-2">
+        <HeaderSection marker={marker} />
+        <ImagesSection marker={marker} />
+        <NoteSection marker={marker} onEdit={openEditor} />
+        <ContactSection marker={marker} />
+      </ScrollView>
+      <ActionsSection onOpenInMapApp={() => openInMapApp(marker)} />
+    </Screen>
+  );
+}

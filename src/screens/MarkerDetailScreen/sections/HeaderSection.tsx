@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Badge} from '@/components/Badge';
+import {MarkerIcon} from '@/components/MarkerIcon';
+import {useMapBook} from '@/hooks/mapBooks';
+import {useCurrentDate} from '@/hooks/useCurrentDate';
+import {formatRelativeTime} from '@/models/formatting';
+import type {Marker} from '@/models/marker';
+
+interface HeaderSectionProps {
+  marker: Marker;
+}
+
+export function HeaderSection({marker}: HeaderSectionProps) {
+  const {data: mapBook} = useMapBook(marker.mapId);
+  const updatedText = `Updated ${formatRelativeTime(marker.updatedAt, useCurrentDate())}`;
+
+  return (
+    <View className="gap-4 px-5">
+      <View className="flex-row gap-3">
+        <MarkerIcon
+          iconId={marker.iconId}
+          color={marker.iconColour}
+          size={48}
+        />
+        <View className="flex-1">
+          <AppText role="heading" variant="title" selectable>
+            {marker.title}
+          </AppText>
+          <AppText variant="caption" color="textTertiary">
+            {[mapBook?.name, updatedText].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+      </View>
+      {marker.tags.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {marker.tags.map(tag => (
+            <Badge key={tag} label={tag} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
