@@ -1,0 +1,40 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import type {RouteParams} from '@/routes/routes';
+import {ImageViewerScreen} from '@/screens/ImageViewerScreen';
+import {MapListScreen} from '@/screens/MapListScreen';
+import {MapViewScreen} from '@/screens/MapViewScreen';
+import {MarkerDetailScreen} from '@/screens/MarkerDetailScreen';
+import {MarkerEditorScreen} from '@/screens/MarkerEditorScreen';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** Every screen is a card, because an iOS modal would draw above the app's own overlays. */
+export function ScreenStack() {
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        animationDuration: 280,
+        // A full-width back swipe would compete with panning a map or a photo.
+        fullScreenGestureEnabled: false,
+      }}>
+      <Stack.Screen name="MapList" component={MapListScreen} />
+      <Stack.Screen name="MapView" component={MapViewScreen} />
+      <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
+      <Stack.Group
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+        }}>
+        <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={{animation: 'fade'}}>
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
