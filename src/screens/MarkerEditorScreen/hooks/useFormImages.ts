@@ -1,0 +1,31 @@
+import {useWatch} from 'react-hook-form';
+import {reorderItems} from 'react-native-reorderable-list';
+
+import type {ImageFile} from '@/models/markerImage';
+
+import {useMarkerForm} from './useMarkerForm';
+
+interface FormImages {
+  images: ImageFile[];
+  removeImage: (relativePath: string) => void;
+  moveImage: (fromIndex: number, toIndex: number) => void;
+}
+
+export function useFormImages(): FormImages {
+  const {control, getValues, setValue} = useMarkerForm();
+
+  // An import can append an image between a render and a press.
+  function updateImages(update: (images: ImageFile[]) => ImageFile[]) {
+    setValue('images', update(getValues('images')), {shouldDirty: true});
+  }
+
+  return {
+    images: useWatch({control, name: 'images'}),
+    removeImage: relativePath =>
+      updateImages(images =>
+        images.filter(image => image.relativePath !== relativePath),
+      ),
+    moveImage: (fromIndex, toIndex) =>
+      updateImages(images => reorderItems(images, fromIndex, toIndex)),
+  };
+}

@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import type {FieldErrors} from 'react-hook-form';
+
+import {useShowToast} from '@/hooks/useShowToast';
+import type {MarkerFields} from '@/models/markerForm';
+
+import type {MarkerFormMethods} from './useMarkerForm';
+
+interface MarkerSubmitOptions {
+  form: MarkerFormMethods;
+  waitForImports: () => Promise<boolean>;
+  onSave: (fields: MarkerFields) => Promise<unknown>;
+  onInvalid: (fieldNames: string[]) => void;
+}
+
+export interface MarkerSubmission {
+  isSubmitting: boolean;
+  isSaved: boolean;
+  /** The rejection of the latest `onSave` call, or null. */
+  saveError: unknown;
+  submitForm: () => Promise<void>;
+  clearSaveError: () => void;
+}
+
+/** Validates, waits for pending images, saves and leaves the screen. */
+export function useMarkerSubmit({
+  form,
+  waitForImports,
+  onSave,
+  onInvalid,
+}: MarkerSubmitOptions): MarkerSubmission {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const [isSaved, setIsSaved] = useState(false);
+  const [saveError, setSaveError] = useState<unknown>(null);
+  // A second press can arrive before the render that disables the button.
+  const isSubmittingRef = useRef(false);
+
+  // Navigation follows the render in which isSaved turns the discard prompt off.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+      showToast('Marker saved');
+    }
+  }, [isSaved, navigation, showToast]);
+
+  function reportFieldErrors(errors: FieldErrors) {
+    onInvalid(Object.keys(errors));
+  }
+
+  async function saveFields(fields: MarkerFields) {
+    await onSave(fields);
+    setIsSaved(true);
+  }
+
+  async function saveAfterImports() {
+    if (await waitForImports()) {
+      // Imports and typing change the values during the wait, so they are read again.
+      await form.handleSubmit(saveFields, reportFieldErrors)();
+    } else {
+      onInvalid(['images']);
+    }
+  }
+
+  async function submitForm() {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    setSaveError(null);
+    try {
+      await form.handleSubmit(saveAfterImports, reportFieldErrors)();
+    } catch (error) {
+      setSaveError(error);
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return {
+    isSubmitting: form.formState.isSubmitting,
+    isSaved,
+    saveError,
+    submitForm,
+    clearSaveError: () => setSaveError(null),
+  };
+}

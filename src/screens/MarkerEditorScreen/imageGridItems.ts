@@ -1,0 +1,20 @@
+import type {ImageFile} from '@/models/markerImage';
+
+export interface ImageGridItem {
+  key: string;
+  /** Null while the import is pending. */
+  image: ImageFile | null;
+}
+
+export function createImageGridItems(
+  images: ImageFile[],
+  pendingCount: number,
+): ImageGridItem[] {
+  return [
+    ...images.map(image => ({key: image.relativePath, image})),
+    ...Array.from({length: pendingCount}, (_, index) => ({
+      key: `pending-${images.length + index}`,
+      image: null,
+    })),
+  ];
+}
