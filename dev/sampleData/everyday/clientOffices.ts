@@ -1,0 +1,61 @@
+import type {SampleMapBook} from '../types';
+
+export const CLIENT_OFFICES: SampleMapBook = {
+  name: 'Client offices',
+  purpose: 'Entrances, parking and front desks',
+  color: 'Slate',
+  hoursSinceUpdate: 9 * 24,
+  markers: [
+    {
+      title: 'Tallgrass Design',
+      position: [41.8858, -87.6525],
+      icon: ['work', 'Blue'],
+      note: 'Fourth floor. Reviews are on the roof when it is dry.',
+      tags: ['weekly', 'wifi'],
+      photoNames: ['terrace'],
+      phone: '+1 312-555-0171',
+      website: 'https://tallgrass.example.org',
+    },
+    {
+      title: 'Drawbridge Legal',
+      position: [41.8818, -87.6325],
+      icon: ['bank', 'Slate'],
+      note: 'Photo ID at the desk. Allow ten minutes for the lifts.',
+      tags: ['monthly'],
+      phone: '+1 312-555-0186',
+      website: 'https://drawbridge.example.org',
+    },
+    {
+      title: 'Third Coast Press',
+      position: [41.8738, -87.6291],
+      icon: ['books', 'Indigo'],
+      note: 'Ring twice. Proofs go in the tray on the left.',
+      tags: ['monthly'],
+      photoNames: ['bookshop'],
+      phone: '+1 312-555-0190',
+    },
+    {
+      title: 'Breakwater Health',
+      position: [41.8945, -87.6205],
+      icon: ['health', 'Teal'],
+      note: 'Visitor passes are at the east entrance.',
+      tags: ['weekly'],
+      phone: '+1 312-555-0112',
+      website: 'https://breakwater.example.org',
+    },
+    {
+      title: 'Wells Street garage',
+      position: [41.8912, -87.6341],
+      icon: ['parking', 'Amber'],
+      note: 'Day rate if you are in before 9.',
+      tags: ['parking'],
+    },
+    {
+      title: 'Quick lunch',
+      position: [41.8795, -87.644],
+      icon: ['sandwich', 'Orange'],
+      note: 'Soup and half a sandwich between meetings.',
+      tags: ['takeaway'],
+    },
+  ],
+};
