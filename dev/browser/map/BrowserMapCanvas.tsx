@@ -1,0 +1,83 @@
+import {useImperativeHandle, useRef} from 'react';
+
+import type {MapCanvasProps} from '@/services/MapCanvas';
+
+import {USER_COORDINATE} from '../services/FakeLocationService';
+import {BrowserMapMarker} from './BrowserMapMarker';
+import {MapOverlay} from './MapOverlay';
+
+import './map.css';
+
+import {useMapGestures} from './useMapGestures';
+import {useMapLibre} from './useMapLibre';
+import {
+  CAMERA_DURATION_MS,
+  convertToLngLat,
+  fitRegion,
+  isInViewport,
+} from './viewport';
+
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
+export function BrowserMapCanvas({
+  ref,
+  initialRegion,
+  padding = NO_PADDING,
+  markers,
+  selectedMarkerId,
+  renderMarker,
+  isStatic = false,
+  showsUserLocation = false,
+  onPress,
+  onLongPress,
+  onMarkerPress,
+  onMarkerDragEnd,
+}: MapCanvasProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const map = useMapLibre(containerRef, {initialRegion, padding, isStatic});
+  useMapGestures(isStatic ? null : map, {onPress, onLongPress});
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      showRegion: region => map && fitRegion(map, region, CAMERA_DURATION_MS),
+      panToCoordinate: coordinate =>
+        map?.panTo(convertToLngLat(coordinate), {duration: CAMERA_DURATION_MS}),
+      isCoordinateVisible: async coordinate =>
+        map !== null && isInViewport(map, coordinate),
+    }),
+    [map],
+  );
+
+  return (
+    <div className="map-canvas" inert={isStatic}>
+      <div ref={containerRef} />
+      {map && showsUserLocation && (
+        <MapOverlay map={map} coordinate={USER_COORDINATE}>
+          <div
+            role="img"
+            aria-label="Your location"
+            className="map-user-location"
+          />
+        </MapOverlay>
+      )}
+      {map &&
+        markers.map(marker => (
+          <BrowserMapMarker
+            key={marker.id}
+            map={map}
+            marker={marker}
+            isSelected={marker.id === selectedMarkerId}
+            renderMarker={renderMarker}
+            onPress={onMarkerPress}
+            onDragEnd={onMarkerDragEnd}
+          />
+        ))}
+      <small
+        className="map-credit"
+        style={{left: padding.left, bottom: padding.bottom}}>
+        © OpenStreetMap contributors
+      </small>
+    </div>
+  );
+}

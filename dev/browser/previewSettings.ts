@@ -1,0 +1,48 @@
+export type OperationMode = 'normal' | 'slow' | 'failing';
+
+export type LocationMode =
+  'notAsked' | 'granted' | 'denied' | 'servicesDisabled' | 'slow' | 'timeout';
+
+/** The simulated state of the phone. The dev panel and Playwright both set it. */
+export interface PreviewSettings {
+  isOffline: boolean;
+  hasMapsKey: boolean;
+  isStorageFull: boolean;
+  /** The first location request changes `notAsked` to `granted`. */
+  location: LocationMode;
+  camera: 'available' | 'denied' | 'unavailable';
+  /** The URL schemes of the installed map apps. */
+  installedMapSchemes: string[];
+  hasSystemMapChooser: boolean;
+  isLinkFailing: boolean;
+  databaseOpen: OperationMode;
+  databaseReads: OperationMode;
+  databaseWrites: OperationMode;
+  /** `databaseReads` and `databaseWrites` apply to SQL that matches this regular expression. */
+  faultSqlPattern: string;
+  imageProcessing: OperationMode;
+  /** A slow operation takes this long, or until its mode changes. */
+  slowDelayMs: number;
+  /** Written by the app's external link service. */
+  lastOpenedUrl: string | null;
+}
+
+export type SettingsGetter = () => PreviewSettings;
+
+export const DEFAULT_SETTINGS: PreviewSettings = {
+  isOffline: false,
+  hasMapsKey: true,
+  isStorageFull: false,
+  location: 'notAsked',
+  camera: 'available',
+  installedMapSchemes: ['maps', 'comgooglemaps', 'waze'],
+  hasSystemMapChooser: false,
+  isLinkFailing: false,
+  databaseOpen: 'normal',
+  databaseReads: 'normal',
+  databaseWrites: 'normal',
+  faultSqlPattern: '\\b(map_books|markers)\\b',
+  imageProcessing: 'normal',
+  slowDelayMs: 3000,
+  lastOpenedUrl: null,
+};

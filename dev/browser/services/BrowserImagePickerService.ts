@@ -1,0 +1,57 @@
+import type {
+  ImagePickerResult,
+  ImagePickerService,
+} from '@/services/ImagePickerService';
+
+import type {SettingsGetter} from '../previewSettings';
+import {deletePath, writeTemporaryFile} from './opfs';
+
+const PICKER_DIRECTORY = '/picker';
+
+function chooseImageFiles(allowsMultiple: boolean): Promise<File[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = 'image/*';
+  input.multiple = allowsMultiple;
+  input.hidden = true;
+  document.body.append(input);
+
+  return new Promise<File[]>(resolve => {
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  }).finally(() => input.remove());
+}
+
+async function pickImages(maxCount: number): Promise<ImagePickerResult> {
+  const files = await chooseImageFiles(maxCount > 1);
+  if (files.length === 0) {
+    return {status: 'cancelled'};
+  }
+  const paths = await Promise.all(
+    files
+      .slice(0, maxCount)
+      .map(file => writeTemporaryFile(file, PICKER_DIRECTORY)),
+  );
+  return {status: 'picked', paths};
+}
+
+/** The library and the camera both open a file chooser. */
+export function createBrowserImagePickerService(
+  getSettings: SettingsGetter,
+): ImagePickerService {
+  return {
+    pickFromLibrary: pickImages,
+    async captureWithCamera() {
+      switch (getSettings().camera) {
+        case 'denied':
+          return {status: 'cameraDenied'};
+        case 'unavailable':
+          return {status: 'cameraUnavailable'};
+        case 'available':
+          return pickImages(1);
+      }
+    },
+    deleteTemporaryFiles: () => deletePath(PICKER_DIRECTORY),
+  };
+}

@@ -1,0 +1,26 @@
+import {type PropsWithChildren, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
+
+const MIN_NOTCHED_PHONE_HEIGHT = 780;
+const NOTCHED_PHONE_INSETS = {top: 47, right: 0, bottom: 34, left: 0};
+const SMALL_PHONE_INSETS = {top: 20, right: 0, bottom: 0, left: 0};
+
+/** Supplies the insets of a phone as large as the window. */
+export function FakeSafeAreaProvider({children}: PropsWithChildren) {
+  const {width, height} = useWindowDimensions();
+  const frame = useMemo(() => ({x: 0, y: 0, width, height}), [width, height]);
+  const insets =
+    height >= MIN_NOTCHED_PHONE_HEIGHT
+      ? NOTCHED_PHONE_INSETS
+      : SMALL_PHONE_INSETS;
+
+  return (
+    <SafeAreaFrameContext value={frame}>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}

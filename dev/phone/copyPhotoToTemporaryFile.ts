@@ -1,0 +1,21 @@
+import {CachesDirectoryPath, downloadFile} from '@dr.pogodin/react-native-fs';
+import {Image} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+
+import type {SamplePhoto} from '../sampleData/photos';
+
+/** A debug build has no bundled assets, so the photo is downloaded from Metro. */
+export async function copyPhotoToTemporaryFile(
+  photo: SamplePhoto,
+): Promise<string> {
+  const fromUrl = Image.resolveAssetSource(Number(photo))?.uri;
+  if (fromUrl === undefined) {
+    throw new Error(`Asset id ${photo} is not registered`);
+  }
+  const toFile = `${CachesDirectoryPath}/${createUuid()}.jpg`;
+  const {statusCode} = await downloadFile({fromUrl, toFile}).promise;
+  if (statusCode !== 200) {
+    throw new Error(`GET ${fromUrl} returned status ${statusCode}`);
+  }
+  return toFile;
+}

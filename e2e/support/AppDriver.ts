@@ -1,0 +1,100 @@
+import type {Locator, Page} from '@playwright/test';
+import {globSync} from 'node:fs';
+import path from 'node:path';
+
+import type {DataSet} from '../../dev/browser/previewControls';
+import type {PreviewSettings} from '../../dev/browser/previewSettings';
+import {waitUntilIdle} from './waitUntilIdle';
+
+const SAMPLE_IMAGE_PATTERN = path.resolve(
+  __dirname,
+  '../../dev/sampleData/photos/*.jpg',
+);
+const LAUNCH_TIMEOUT_MS = 100_000;
+const LONG_PRESS_DURATION_MS = 700;
+/** Outlasts a test, so a slow operation ends only when the test changes its mode. */
+const SLOW_DELAY_MS = 600_000;
+
+interface OpenOptions {
+  data?: DataSet;
+  settings?: Partial<PreviewSettings>;
+}
+
+/** Pixels from the top left corner of the map. */
+interface Position {
+  x: number;
+  y: number;
+}
+
+/** Operates the simulated phone around the app. */
+export class AppDriver {
+  /** The interactive map of the top screen. */
+  readonly mapCanvas: Locator;
+
+  constructor(private readonly page: Page) {
+    this.mapCanvas = page.getByRole('region', {name: 'Map canvas'}).last();
+  }
+
+  /** Without `data`, the app starts as a fresh install. */
+  async open({data, settings}: OpenOptions = {}): Promise<void> {
+    const parameters = new URLSearchParams({
+      settings: JSON.stringify({slowDelayMs: SLOW_DELAY_MS, ...settings}),
+      ...(data && {data}),
+    });
+    await this.page.goto(`/?${parameters}`);
+    await this.waitForLaunch();
+  }
+
+  /** Keeps the data and the settings. */
+  async restart(): Promise<void> {
+    await waitUntilIdle(this.page);
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  updateSettings(changes: Partial<PreviewSettings>): Promise<void> {
+    return this.page.evaluate(
+      settings => window.previewControls.updateSettings(settings),
+      changes,
+    );
+  }
+
+  getLastOpenedUrl(): Promise<string | null> {
+    return this.page.evaluate(
+      () => window.previewControls.getSettings().lastOpenedUrl,
+    );
+  }
+
+  deleteImageFiles(): Promise<void> {
+    return this.page.evaluate(() => window.previewControls.deleteImageFiles());
+  }
+
+  /** No marker or control may cover `position`, which defaults to the center. */
+  longPressMap(position?: Position): Promise<void> {
+    return this.mapCanvas.click({position, delay: LONG_PRESS_DURATION_MS});
+  }
+
+  /** Presses `trigger`, and answers its file chooser with `imageCount` sample images. */
+  async chooseImages(trigger: Locator, imageCount: number): Promise<void> {
+    const samplePaths = globSync(SAMPLE_IMAGE_PATTERN).sort();
+    const imagePaths = Array.from({length: imageCount}, () => samplePaths)
+      .flat()
+      .slice(0, imageCount);
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      trigger.click(),
+    ]);
+    await fileChooser.setFiles(imagePaths);
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return waitUntilIdle(this.page);
+  }
+
+  private async waitForLaunch(): Promise<void> {
+    await this.page.waitForFunction(() => 'previewControls' in window, null, {
+      timeout: LAUNCH_TIMEOUT_MS,
+      polling: 100,
+    });
+  }
+}
