@@ -1,3 +1,36 @@
+/** Packages that publish ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'jotai',
+  'lucide-react-native',
+  'nativewind',
+  'p-limit',
+  'react-error-boundary',
+  'uuid',
+  'yocto-queue',
+];
+
+/** @type {import('jest').Config} */
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: [
+    '<rootDir>/(android|build|e2e|ios|server|vendor)/',
+  ],
+  moduleNameMapper: {'\\.css$': '<rootDir>/test/emptyStyleSheet.ts'},
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // With a cold cache, the first render transforms React Native's lazy modules.
+  testTimeout: 180_000,
 };

@@ -1,0 +1,2 @@
+// Jest cannot parse CSS, so `className` yields no style in tests.
+export {};

@@ -1,0 +1,41 @@
+import {createHash} from 'node:crypto';
+import fs from 'node:fs';
+import {join} from 'node:path';
+
+import type {FileService} from '@/services/FileService';
+
+export interface NodeFileService extends FileService {
+  /** The result of `getFreeSpaceBytes`. */
+  freeSpaceBytes: number;
+}
+
+/**
+ * Real files under `rootDirectory`. The calls are synchronous underneath, so
+ * no I/O is pending when a test ends.
+ */
+export function createNodeFileService(rootDirectory: string): NodeFileService {
+  const files: NodeFileService = {
+    documentDirectory: join(rootDirectory, 'documents'),
+    cacheDirectory: join(rootDirectory, 'cache'),
+    freeSpaceBytes: 10 * 1024 ** 3,
+    async createDirectory(path) {
+      fs.mkdirSync(path, {recursive: true});
+    },
+    listDirectory: async path => [...fs.readdirSync(path)],
+    pathExists: async path => fs.existsSync(path),
+    async moveFile(sourcePath, destinationPath) {
+      // Unlike rename, link fails when the destination exists, as iOS does.
+      fs.linkSync(sourcePath, destinationPath);
+      fs.unlinkSync(sourcePath);
+    },
+    deletePath: async path => fs.rmSync(path, {recursive: true, force: true}),
+    getFileSize: async path => fs.statSync(path).size,
+    computeSha256: async path =>
+      createHash('sha256').update(fs.readFileSync(path)).digest('hex'),
+    getFreeSpaceBytes: async () => files.freeSpaceBytes,
+    getFileUri: async path => `file://${path}`,
+  };
+  fs.mkdirSync(files.documentDirectory);
+  fs.mkdirSync(files.cacheDirectory);
+  return files;
+}

@@ -1,0 +1,38 @@
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+import {act} from 'react';
+
+import {deleteTemporaryDirectories} from './node/temporaryDirectory';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The default of one second is too short for a cold cache on two cores.
+configure({asyncUtilTimeout: 15_000});
+
+// React Query notifies components from a timer. Testing Library turns the act
+// environment off while it polls, and act() must not be called then.
+notifyManager.setNotifyFunction(notify => {
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) {
+    act(() => {
+      notify();
+    });
+  } else {
+    notify();
+  }
+});
+
+// The five-minute garbage collection timers would keep the process alive.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
+
+afterAll(deleteTemporaryDirectories);
