@@ -1,3 +1,5 @@
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
 import type {Services} from '@/services/Services';
 
 import {createClipboardService} from './clipboard';
@@ -29,5 +31,6 @@ export function createDeviceServices(): Services {
     location: createLocationService(),
     splashScreen: createSplashScreenService(),
     MapCanvas: GoogleMapCanvas,
+    SafeAreaProvider,
   };
 }

@@ -9,7 +9,7 @@ import {useThemeColors} from '@/theme/useThemeColors';
 import {GoogleMapMarker, getMarkerKey} from './GoogleMapMarker';
 import {createMapStyle} from './mapStyle';
 import {useLatestRef} from './useLatestRef';
-import {useMapCamera} from './useMapCamera';
+import {useNativeCamera} from './useNativeCamera';
 import {getCameraForRegion} from './viewport';
 
 const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
@@ -31,7 +31,11 @@ export function GoogleMapCanvas({
   const colors = useThemeColors();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const viewport = {width, height, padding};
-  const {mapRef, handleMapReady} = useMapCamera(ref, initialRegion, viewport);
+  const {mapRef, handleMapReady, handleCameraIdle} = useNativeCamera(
+    ref,
+    initialRegion,
+    viewport,
+  );
 
   // Stable handlers keep the markers memoized when a caller passes inline functions.
   const callbacksRef = useLatestRef({onMarkerPress, onMarkerDragEnd});
@@ -80,6 +84,7 @@ export function GoogleMapCanvas({
           scrollEnabled={!isStatic}
           zoomEnabled={!isStatic}
           onMapReady={handleMapReady}
+          onRegionChangeComplete={handleCameraIdle}
           onPress={event => onPress?.(event.nativeEvent.coordinate)}
           // A tap on the label of a park or landmark does not fire onPress.
           onPoiClick={event => onPress?.(event.nativeEvent.coordinate)}

@@ -71,7 +71,10 @@ function RasterizedMarker({children, ...markerProps}: MapMarkerProps) {
 
   return (
     <Marker {...markerProps} tracksViewChanges={tracksViewChanges}>
-      <View collapsable={false} onLayout={() => setHasLayout(true)}>
+      <View
+        testID="marker-content"
+        collapsable={false}
+        onLayout={() => setHasLayout(true)}>
         {children}
       </View>
     </Marker>
