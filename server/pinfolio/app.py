@@ -4,12 +4,11 @@ from typing import Any
 
 from apiflask import APIFlask
 from flask import Response
-from flask.json.provider import DefaultJSONProvider
-from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from pinfolio.auth import views as auth_views
 from pinfolio.auth.mailer import Mailer, init_mailer
+from pinfolio.body_limits import init_body_limits
 from pinfolio.database import init_database
 from pinfolio.error_handlers import init_error_handlers
 from pinfolio.health import views as health_views
@@ -21,26 +20,16 @@ from pinfolio.routing.service import init_routing
 from pinfolio.settings import Settings
 from pinfolio.task_queue import init_task_queue
 
-MAX_BODY_BYTES = 16 * 1024
-
-
-class DepthLimitedJSONProvider(DefaultJSONProvider):
-    """Rejects deeply nested JSON with 400, where json.loads raises RecursionError."""
-
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return from_json(s)
-
 
 def create_app(
     settings: Settings, *, mailer: Mailer, routing_engine: RoutingEngine | None
 ) -> APIFlask:
     app = APIFlask("pinfolio", title="Pinfolio API", version="1.0.0", docs_path=None)
-    app.json = DepthLimitedJSONProvider(app)
     app.config.update({name.upper(): value for name, value in settings})
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.after_request(_disable_caching)
     _trust_proxies(app, settings.trusted_proxy_count)
 
+    init_body_limits(app)
     init_database(app, settings)
     init_rate_limits(app, settings)
     init_task_queue(app, settings)

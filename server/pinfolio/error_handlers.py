@@ -7,6 +7,7 @@ import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify, request
 from flask_limiter import RateLimitExceeded
+from werkzeug.datastructures import Headers
 
 from pinfolio.errors import ApiError, ErrorCode
 from pinfolio.logs import format_redacted_traceback
@@ -48,7 +49,7 @@ def _handle_http_error(error: HTTPError) -> Response:
         if code is ErrorCode.VALIDATION_FAILED
         else str(error.message)
     )
-    headers = dict(error.headers)
+    headers = dict(Headers(error.headers))
     # Werkzeug's exceptions declare an HTML body.
     headers.pop("Content-Type", None)
     return _render_error(ApiError(error.status_code, code, message, headers))
@@ -63,8 +64,9 @@ def _describe_invalid_fields(errors_by_location: dict[str, dict[str, list[str]]]
 
 
 def _handle_rate_limit_error(error: RateLimitExceeded) -> Response:
-    reset_timestamp = max(limit.window[0] for limit in limiter.current_limits if limit.breached)
-    headers = {"Retry-After": str(get_retry_after_seconds(reset_timestamp))}
+    breached = next(limit for limit in limiter.current_limits if limit.breached)
+    reset_timestamp, _ = breached.window
+    headers = {"Retry-After": str(get_retry_after_seconds(breached.limit, reset_timestamp))}
     message = f"The client address exceeded the limit of {error.description}"
     return _render_error(ApiError(429, ErrorCode.RATE_LIMITED, message, headers))
 

@@ -7,11 +7,14 @@ from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from limits import RateLimitItem
 
 from pinfolio.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 2
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+# The TTL command of Redis rounds to the nearest second.
+MAX_TTL_ERROR_SECONDS = 0.5
 
 
 def get_client_key() -> str:
@@ -38,5 +41,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
     limiter.init_app(app)
 
 
-def get_retry_after_seconds(reset_timestamp: float) -> int:
-    return max(1, math.ceil(reset_timestamp - time.time()))
+def get_retry_after_seconds(rate: RateLimitItem, reset_timestamp: float) -> int:
+    """Return a delay after which the current window of rate has certainly ended."""
+    delay_seconds = math.ceil(reset_timestamp - time.time() + MAX_TTL_ERROR_SECONDS)
+    return max(1, min(delay_seconds, rate.get_expiry()))

@@ -80,8 +80,10 @@ def _clear_limit(limit: EmailLimit, email_hash: str) -> None:
 
 
 def _get_delay_seconds(limits: tuple[EmailLimit, ...], email_hash: str) -> int:
-    windows = [
-        limiter.limiter.get_window_stats(limit.rate, limit.name, email_hash) for limit in limits
-    ]
-    reset_timestamps = [window.reset_time for window in windows if window.remaining == 0]
-    return get_retry_after_seconds(max(reset_timestamps, default=0))
+    """Return the seconds until all of limits allow a request, and at least 1."""
+    delays = []
+    for limit in limits:
+        window = limiter.limiter.get_window_stats(limit.rate, limit.name, email_hash)
+        if window.remaining == 0:
+            delays.append(get_retry_after_seconds(limit.rate, window.reset_time))
+    return max(delays, default=1)

@@ -48,9 +48,10 @@ def verify_sign_in_code(body: VerifyCodeRequest) -> SessionResponse:
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(operation_id="signOut", responses=describe_errors(401, 503))
-def sign_out() -> None:
+def sign_out() -> str:
     """Revoke the token of the request."""
     service.revoke_session(get_current_session().id)
+    return ""
 
 
 @blueprint.get("/account")
@@ -66,6 +67,7 @@ def get_account() -> AccountResponse:
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(operation_id="deleteAccount", responses=describe_errors(401, 503))
-def delete_account() -> None:
+def delete_account() -> str:
     """Delete the account and all of its data on the server."""
     service.delete_account(get_current_session().account_id)
+    return ""

@@ -1,0 +1,71 @@
+"""Requests and queries that several test modules share."""
+
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from threading import Barrier
+
+from sqlalchemy import func, select, update
+
+EMAIL = "user@example.org"
+OTHER_EMAIL = "other@example.org"
+ORIGIN = "43.72956,7.41337"
+DESTINATION = "43.7394,7.4275"
+
+
+def request_code(client, email=EMAIL, **options):
+    return client.post("/auth/request", json={"email": email}, **options)
+
+
+def verify_code(client, code, email=EMAIL):
+    return client.post("/auth/verify", json={"email": email, "code": code})
+
+
+def obtain_code(client, inbox, email=EMAIL):
+    assert request_code(client, email).status_code == 200
+    return inbox.get_last_code()
+
+
+def sign_in(client, inbox, email=EMAIL):
+    response = verify_code(client, obtain_code(client, inbox, email), email)
+    assert response.status_code == 200
+    return response.json
+
+
+def get_incorrect_code(code):
+    return "111111" if code == "000000" else "000000"
+
+
+def build_headers(session):
+    return {"Authorization": f"Bearer {session['token']}"}
+
+
+def get_account(client, session):
+    return client.get("/account", headers=build_headers(session))
+
+
+def get_route(client, origin=ORIGIN, destination=DESTINATION, mode="driving"):
+    return client.get("/route", query_string={"from": origin, "to": destination, "mode": mode})
+
+
+def get_error(response):
+    return response.status_code, response.json.get("code")
+
+
+def send_concurrently(client, request_count, send_request):
+    """Call send_request with a new client in each of request_count threads. Return the statuses."""
+    barrier = Barrier(request_count)
+
+    def get_status_code(_):
+        barrier.wait()
+        return send_request(client.application.test_client()).status_code
+
+    with ThreadPoolExecutor(request_count) as executor:
+        return list(executor.map(get_status_code, range(request_count)))
+
+
+def count_rows(database, model):
+    return database.scalar(select(func.count()).select_from(model))
+
+
+def shorten_expiry(database, model, **duration):
+    database.execute(update(model).values(expires_at=model.expires_at - timedelta(**duration)))

@@ -1,0 +1,145 @@
+import socket
+from contextlib import ExitStack
+
+import pytest
+import redis
+from aiosmtpd.controller import Controller
+from sqlalchemy import create_engine, delete
+
+from dev.databases import create_temporary_database
+from dev.processes import find_free_port
+from dev.redis_keys import create_temporary_key_prefix
+from dev.settings import DevelopmentSettings
+from pinfolio.app import create_app
+from pinfolio.auth.mailer import SmtpMailer
+from pinfolio.database import Base, db, parse_database_url
+from pinfolio.settings import Settings
+from tests.inbox import Inbox
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def database_engine(database_url):
+    engine = create_engine(parse_database_url(database_url), isolation_level="AUTOCOMMIT")
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def database(database_engine):
+    """A connection to the empty database. It sees only what the application has committed."""
+    with database_engine.connect() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(delete(table))
+        yield connection
+
+
+@pytest.fixture
+def inbox():
+    return Inbox()
+
+
+@pytest.fixture
+def exit_stack():
+    with ExitStack() as stack:
+        yield stack
+
+
+@pytest.fixture
+def start_smtp_server(inbox, exit_stack):
+    """Return a function that takes aiosmtpd options, starts a server and returns its port."""
+
+    def start_server(**options):
+        controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port(), **options)
+        controller.start()
+        exit_stack.callback(controller.stop)
+        return controller.port
+
+    return start_server
+
+
+@pytest.fixture
+def settings(database, database_url, start_smtp_server):
+    with create_temporary_key_prefix() as key_prefix:
+        yield Settings(
+            database_url=database_url,
+            redis_url=DevelopmentSettings().redis_url,
+            redis_key_prefix=key_prefix,
+            routing_url=None,
+            secret_key="s" * 32,
+            email_hash_key="e" * 32,
+            trusted_proxy_count=0,
+            mail_server="127.0.0.1",
+            mail_port=start_smtp_server(),
+            mail_use_tls=False,
+            mail_default_sender="Pinfolio <sign-in@example.org>",
+        )
+
+
+@pytest.fixture
+def redis_client(settings):
+    with redis.Redis.from_url(settings.redis_url, decode_responses=True) as client:
+        yield client
+
+
+@pytest.fixture
+def list_redis_keys(settings, redis_client):
+    return lambda: list(redis_client.scan_iter(f"{settings.redis_key_prefix}:*", count=1000))
+
+
+@pytest.fixture
+def advance_redis_time(redis_client, list_redis_keys):
+    """Return a function that shortens the time to live of this test's keys by some seconds."""
+
+    def advance_time(seconds):
+        for key in list_redis_keys():
+            redis_client.pexpire(key, redis_client.pttl(key) - round(seconds * 1000))
+
+    return advance_time
+
+
+@pytest.fixture
+def create_client(settings, exit_stack):
+    """Return a function that creates an application with other settings, and returns its client."""
+
+    def create_test_client(mailer=None, routing_engine=None, **overrides):
+        app = create_app(
+            settings.model_copy(update=overrides),
+            mailer=mailer or SmtpMailer(),
+            routing_engine=routing_engine,
+        )
+        with app.app_context():
+            exit_stack.callback(db.engine.dispose)
+        return app.test_client()
+
+    return create_test_client
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+def closed_port():
+    """A reserved loopback port that refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def unresponsive_port():
+    """A loopback port that accepts connections and never responds."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]
+
+
+@pytest.fixture(params=["closed_port", "unresponsive_port"])
+def unreachable_port(request):
+    return request.getfixturevalue(request.param)
