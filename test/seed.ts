@@ -88,6 +88,13 @@ export function seedMarkers(
   );
 }
 
+/** Stores an image file without a row, as a crash before Save would leave it. */
+export async function seedOrphanFile(services: FakeServices): Promise<void> {
+  await runWithNotebook(services, ({imageStore}) =>
+    imageStore.createDraft().importImage(writeFakeImage(services.files)),
+  );
+}
+
 /** With `lastMapId`, the app launches on that map. */
 export function seedPreferences(
   services: FakeServices,

@@ -6,7 +6,7 @@ import type {Services} from '@/services/Services';
 export type ImageServices = Pick<Services, 'files' | 'imageResizer'>;
 
 /** Far more than one image needs, because Android counts reserved blocks as free. */
-const MIN_FREE_SPACE_BYTES = 50 * 1024 * 1024;
+const MIN_FREE_SPACE_BYTES = 20 * 1024 * 1024;
 
 /** Writes a resized JPEG of `sourcePath` to `destinationPath`, which must not exist. */
 export async function writeResizedImage(
