@@ -24,7 +24,7 @@ module.exports = {
   entry: './dev/browser/index.ts',
   output: {path: resolvePath('build/preview'), publicPath: '/', clean: true},
   devtool: 'cheap-module-source-map',
-  cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
+  cache: {type: 'filesystem'},
   stats: 'errors-warnings',
   // react-native-svg requires this optional package inside a try block.
   ignoreWarnings: [/@react-native\/assets-registry/],

@@ -5,5 +5,8 @@ import {DesktopPage} from './DesktopPage';
 import './desktopPage.css';
 
 export function renderDesktopPage(root: Root): void {
-  root.render(<DesktopPage />);
+  const appUrl = `/index.html${location.search}`;
+  // With `?data=` left in the address, every reload would replace the data.
+  history.replaceState(null, '', location.pathname);
+  root.render(<DesktopPage appUrl={appUrl} />);
 }

@@ -75,8 +75,15 @@ export function useMapLibre(
   }, [map, style]);
 
   useLayoutEffect(() => {
-    if (map !== null) {
-      updatePadding(map, {top, right, bottom, left});
+    if (map === null) {
+      return;
+    }
+    const applyPadding = () => updatePadding(map, {top, right, bottom, left});
+    // A padding change would stop the camera's animation short of its target.
+    if (map.isMoving()) {
+      map.once('moveend', applyPadding);
+    } else {
+      applyPadding();
     }
   }, [map, top, right, bottom, left]);
 

@@ -2,21 +2,10 @@ import type {FileService} from '@/services/FileService';
 
 import {trackOperation} from '../pendingOperations';
 import type {SettingsGetter} from '../previewSettings';
-import {
-  deletePath,
-  getDirectory,
-  pathExists,
-  readFile,
-  writeFile,
-} from './opfs';
+import {deletePath, getDirectory, moveFile, pathExists, readFile} from './opfs';
 
 const DOCUMENT_DIRECTORY = '/documents';
 const FREE_SPACE_BYTES = 32 * 1024 ** 3;
-
-async function moveFile(sourcePath: string, destinationPath: string) {
-  await writeFile(destinationPath, await readFile(sourcePath));
-  await deletePath(sourcePath);
-}
 
 export function createBrowserFileService(
   getSettings: SettingsGetter,

@@ -1,38 +1,61 @@
-/** Path-based access to the browser's origin private file system (OPFS). */
+// Path-based access to the browser's origin private file system (OPFS).
+
+declare global {
+  interface FileSystemFileHandle {
+    /** Browsers implement this for OPFS, but TypeScript's dom library omits it. */
+    move(parent: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
 
 const TEMPORARY_DIRECTORY = '/temporary';
+
+/** Each lookup is a round trip to the browser process, so handles are cached. */
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
 
 export async function getDirectory(
   path: string,
   options?: FileSystemGetDirectoryOptions,
 ): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) {
-    directory = await directory.getDirectoryHandle(name, options);
+  if (path === '') {
+    return navigator.storage.getDirectory();
+  }
+  let directory = directoriesByPath.get(path);
+  if (directory === undefined) {
+    const {parent, name} = await resolveEntry(path, options);
+    directory = await parent.getDirectoryHandle(name, options);
+    directoriesByPath.set(path, directory);
   }
   return directory;
 }
 
-async function resolveEntry(path: string) {
+async function resolveEntry(
+  path: string,
+  options?: FileSystemGetDirectoryOptions,
+) {
   const separatorIndex = path.lastIndexOf('/');
   return {
-    parent: await getDirectory(path.slice(0, separatorIndex)),
+    parent: await getDirectory(path.slice(0, separatorIndex), options),
     name: path.slice(separatorIndex + 1),
   };
 }
 
-export async function readFile(path: string): Promise<File> {
+async function getFileHandle(path: string, options?: FileSystemGetFileOptions) {
   const {parent, name} = await resolveEntry(path);
-  const handle = await parent.getFileHandle(name);
+  return parent.getFileHandle(name, options);
+}
+
+export async function readFile(path: string): Promise<File> {
+  const handle = await getFileHandle(path);
   return handle.getFile();
 }
 
-export async function writeFile(path: string, content: Blob): Promise<void> {
-  const {parent, name} = await resolveEntry(path);
-  const handle = await parent.getFileHandle(name, {create: true});
-  const stream = await handle.createWritable();
-  await stream.write(content);
-  await stream.close();
+export async function moveFile(
+  sourcePath: string,
+  destinationPath: string,
+): Promise<void> {
+  const handle = await getFileHandle(sourcePath);
+  const {parent, name} = await resolveEntry(destinationPath);
+  await handle.move(parent, name);
 }
 
 /** Resolves with the path of a new file in `directory`. */
@@ -42,7 +65,10 @@ export async function writeTemporaryFile(
 ): Promise<string> {
   const path = `${directory}/${crypto.randomUUID()}`;
   await getDirectory(directory, {create: true});
-  await writeFile(path, content);
+  const handle = await getFileHandle(path, {create: true});
+  const stream = await handle.createWritable();
+  await stream.write(content);
+  await stream.close();
   return path;
 }
 
@@ -67,5 +93,8 @@ export async function deletePath(path: string): Promise<void> {
   if (await pathExists(path)) {
     const {parent, name} = await resolveEntry(path);
     await parent.removeEntry(name, {recursive: true});
+  }
+  if (directoriesByPath.has(path)) {
+    directoriesByPath.clear();
   }
 }
