@@ -14,7 +14,7 @@ import {
 
 import {EditorOverlay} from './components/EditorOverlay';
 import {FormLayout} from './components/FormLayout';
-import {useDiscardPrompt} from './hooks/useDiscardPrompt';
+import {useEditorExit} from './hooks/useEditorExit';
 import {useEditorOverlay} from './hooks/useEditorOverlay';
 import {useFieldScroll} from './hooks/useFieldScroll';
 import {useImageImports} from './hooks/useImageImports';
@@ -57,8 +57,10 @@ export function MarkerForm({
     onSave,
     onInvalid: scrollToFirstField,
   });
-  const hasChanges = form.formState.isDirty || imports.isActive;
-  const discardPrompt = useDiscardPrompt(hasChanges && !submission.isSaved);
+  const {discardPrompt} = useEditorExit({
+    hasChanges: form.formState.isDirty || imports.isActive,
+    isSaved: submission.isSaved,
+  });
 
   return (
     <FormProvider {...form}>

@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {match} from 'ts-pattern';
 
+import {DeletedPanel} from '@/components/DeletedPanel';
 import {ErrorPanel} from '@/components/ErrorPanel';
-import {IconDisc} from '@/components/IconDisc';
 import {Screen} from '@/components/Screen';
-import {StatusPanel} from '@/components/StatusPanel';
 import {TopBar} from '@/components/TopBar';
 
 import {FormSkeleton} from './FormSkeleton';
@@ -41,11 +39,9 @@ export function EditorFallback({
           />
         ))
         .with({isDeleted: true}, () => (
-          <StatusPanel
-            illustration={<IconDisc glyph={MapPinOff} />}
+          <DeletedPanel
             title={`This ${recordName} was deleted`}
-            message="It’s no longer on this phone, so it can’t be changed."
-            action={{label: 'Go back', onPress: navigation.goBack}}
+            action={{label: 'Back', onPress: navigation.goBack}}
           />
         ))
         .otherwise(() => (

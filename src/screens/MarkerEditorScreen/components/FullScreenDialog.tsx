@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {KeyboardAvoidingArea} from '@/components/KeyboardAvoidingArea';
+import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
 import {useOverlay} from '@/components/useOverlay';
 import {useSlideTransition} from '@/components/useSlideTransition';
@@ -11,6 +12,8 @@ interface FullScreenDialogProps {
   title: string;
   /** Called for the bar's button and Android Back. */
   onDismiss: () => void;
+  /** A sheet that covers this dialog. */
+  overlay?: ReactNode;
   children: ReactNode;
 }
 
@@ -18,6 +21,7 @@ interface FullScreenDialogProps {
 export function FullScreenDialog({
   title,
   onDismiss,
+  overlay,
   children,
 }: FullScreenDialogProps) {
   const slideTransition = useSlideTransition();
@@ -31,12 +35,12 @@ export function FullScreenDialog({
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}>
-      <View className="flex-1 bg-background">
+      <Screen overlay={overlay}>
         <KeyboardAvoidingArea>
           <TopBar dismissKind="back" title={title} onDismiss={onDismiss} />
           {children}
         </KeyboardAvoidingArea>
-      </View>
+      </Screen>
     </Animated.View>
   );
 }

@@ -17,7 +17,7 @@ export function MapUnavailableBanner({isFloating}: MapUnavailableBannerProps) {
     return (
       <Banner
         isFloating={isFloating}
-        message="The map isn’t available in this version of Pinfolio. You can still enter coordinates."
+        message="This copy of Pinfolio has no Google Maps key. You can still enter coordinates."
       />
     );
   }

@@ -8,6 +8,7 @@ import {ButtonPair} from '@/components/ButtonPair';
 import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
 import {useLocationRequest} from '@/hooks/useLocationRequest';
 import type {Coordinate} from '@/models/coordinate';
+import {FLOATING_SHADOW} from '@/theme/shadows';
 
 import {useDraftMarker} from '../hooks/useDraftMarker';
 import {useMarkerForm} from '../hooks/useMarkerForm';
@@ -59,58 +60,60 @@ export function PositionDialog({onClose}: PositionDialogProps) {
   }
 
   return (
-    <>
-      <FullScreenDialog title="Position" onDismiss={requestClose}>
-        <View className="-mb-5 min-h-5 flex-1 overflow-hidden">
-          <PositionMap
-            mapRef={position.mapRef}
-            marker={{...marker, ...position.coordinate}}
-            onMove={position.moveMarker}
+    <FullScreenDialog
+      title="Position"
+      onDismiss={requestClose}
+      overlay={
+        isConfirmingDiscard && (
+          <DiscardChangesSheet
+            onDiscard={onClose}
+            onKeepEditing={() => setIsConfirmingDiscard(false)}
+          />
+        )
+      }>
+      <View className="-mb-5 min-h-5 flex-1 overflow-hidden">
+        <PositionMap
+          mapRef={position.mapRef}
+          marker={{...marker, ...position.coordinate}}
+          onMove={position.moveMarker}
+        />
+      </View>
+      <View
+        style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}
+        className="shrink rounded-t-sheet bg-surface">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerClassName="gap-3 px-5 pb-1 pt-5">
+          <LocationResultBanner
+            result={locationRequest.data}
+            hasFailed={locationRequest.isError}
+          />
+          <CoordinateFields
+            control={position.form.control}
+            onChangeText={position.changeText}
+          />
+        </ScrollView>
+        <View className="px-5 py-3">
+          <ButtonPair
+            secondary={
+              <Button
+                variant="secondary"
+                glyph={LocateFixed}
+                label="Use my location"
+                isBusy={locationRequest.isPending}
+                onPress={requestLocation}
+              />
+            }
+            primary={
+              <Button
+                label="Done"
+                onPress={position.form.handleSubmit(applyCoordinate)}
+              />
+            }
           />
         </View>
-        <View
-          style={{paddingBottom: insets.bottom}}
-          className="shrink rounded-t-sheet bg-surface">
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerClassName="gap-3 px-5 pb-1 pt-5">
-            <LocationResultBanner
-              result={locationRequest.data}
-              hasFailed={locationRequest.isError}
-            />
-            <CoordinateFields
-              control={position.form.control}
-              onChangeText={position.changeText}
-            />
-          </ScrollView>
-          <View className="px-5 py-3">
-            <ButtonPair
-              secondary={
-                <Button
-                  variant="secondary"
-                  glyph={LocateFixed}
-                  label="Use my location"
-                  isBusy={locationRequest.isPending}
-                  onPress={requestLocation}
-                />
-              }
-              primary={
-                <Button
-                  label="Done"
-                  onPress={position.form.handleSubmit(applyCoordinate)}
-                />
-              }
-            />
-          </View>
-        </View>
-      </FullScreenDialog>
-      {isConfirmingDiscard && (
-        <DiscardChangesSheet
-          onDiscard={onClose}
-          onKeepEditing={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+      </View>
+    </FullScreenDialog>
   );
 }

@@ -1,8 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import type {FieldErrors} from 'react-hook-form';
 
-import {useShowToast} from '@/hooks/useShowToast';
 import type {MarkerFields} from '@/models/markerForm';
 
 import type {MarkerFormMethods} from './useMarkerForm';
@@ -23,27 +21,17 @@ export interface MarkerSubmission {
   clearSaveError: () => void;
 }
 
-/** Validates, waits for pending images, saves and leaves the screen. */
+/** Validates, waits for pending images and saves. */
 export function useMarkerSubmit({
   form,
   waitForImports,
   onSave,
   onInvalid,
 }: MarkerSubmitOptions): MarkerSubmission {
-  const navigation = useNavigation();
-  const showToast = useShowToast();
   const [isSaved, setIsSaved] = useState(false);
   const [saveError, setSaveError] = useState<unknown>(null);
   // A second press can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
-
-  // Navigation follows the render in which isSaved turns the discard prompt off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-      showToast('Marker saved');
-    }
-  }, [isSaved, navigation, showToast]);
 
   function reportFieldErrors(errors: FieldErrors) {
     onInvalid(Object.keys(errors));
