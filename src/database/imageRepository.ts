@@ -68,7 +68,8 @@ export async function filterUnreferencedPaths(
 
 /**
  * Makes `images` the marker's ordered images, and resolves with the paths of
- * the rows that it deleted. A retained image keeps its id.
+ * the rows that it deleted. A retained image keeps its id. Every change to a
+ * marker's images goes through here, which keeps its count and cover current.
  */
 export async function setMarkerImages(
   transaction: Transaction,
@@ -104,6 +105,10 @@ export async function setMarkerImages(
       );
     }
   }
+  await transaction.execute(
+    'UPDATE markers SET image_count = ?, cover_image_path = ? WHERE id = ?',
+    [images.length, images[0]?.relativePath ?? null, markerId],
+  );
   return deletedRows.map(row => row.relativePath);
 }
 

@@ -17,15 +17,11 @@ type MarkerRow = Omit<Marker, 'tags'> & {tags: string};
 const SELECT_MARKERS = `
   SELECT id, map_id AS mapId, title, note, phone, website, latitude, longitude,
     icon_id AS iconId, icon_colour AS iconColour,
+    image_count AS imageCount, cover_image_path AS coverImagePath,
     created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_array(display_name ORDER BY sort_index)
       FROM marker_tags JOIN tags ON tags.name = tag_name
-      WHERE marker_id = markers.id) AS tags,
-    (SELECT count(*) FROM marker_images
-      WHERE marker_id = markers.id) AS imageCount,
-    (SELECT relative_path FROM marker_images
-      WHERE marker_id = markers.id
-      ORDER BY sort_index LIMIT 1) AS coverImagePath
+      WHERE marker_id = markers.id) AS tags
   FROM markers`;
 
 /** In the order of `getFieldValues`. */

@@ -9,6 +9,7 @@ export const CREATE_NOTEBOOK = [
   ) STRICT`,
 
   // `note` is last, so that reading the other columns skips its overflow pages.
+  // `image_count` and `cover_image_path` save lists two lookups for each marker.
   `CREATE TABLE markers (
     id TEXT PRIMARY KEY,
     map_id TEXT NOT NULL REFERENCES map_books (id) ON DELETE CASCADE,
@@ -19,6 +20,8 @@ export const CREATE_NOTEBOOK = [
     icon_colour TEXT NOT NULL,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
+    image_count INTEGER NOT NULL DEFAULT 0,
+    cover_image_path TEXT,
     phone TEXT,
     website TEXT,
     note TEXT NOT NULL
@@ -40,9 +43,8 @@ export const CREATE_NOTEBOOK = [
     created_at TEXT NOT NULL
   ) STRICT`,
 
-  // Covers a marker's image count and cover image.
   `CREATE INDEX marker_images_by_marker
-    ON marker_images (marker_id, sort_index, relative_path)`,
+    ON marker_images (marker_id, sort_index)`,
 
   `CREATE TABLE tags (
     name TEXT PRIMARY KEY,
