@@ -1,4 +1,4 @@
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import {act} from 'react';
 
@@ -15,16 +15,15 @@ jest.mock(
 // The default of one second is too short for a cold cache on two cores.
 configure({asyncUtilTimeout: 15_000});
 
-// React Query notifies components from a timer. Testing Library turns the act
-// environment off while it polls, and act() must not be called then.
-notifyManager.setNotifyFunction(notify => {
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) {
-    act(() => {
-      notify();
-    });
-  } else {
-    notify();
-  }
+// React Query and FlatList update components from timers, which can fire
+// between any two steps of a test.
+const scheduleTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (
+    callback: (...args: unknown[]) => void,
+    delayMs?: number,
+    ...args: unknown[]
+  ) => scheduleTimeout(() => runInAct(() => callback(...args)), delayMs),
 });
 
 // The five-minute garbage collection timers would keep the process alive.
@@ -36,3 +35,14 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 });
 
 afterAll(deleteTemporaryDirectories);
+
+function runInAct(callback: () => void): void {
+  // Testing Library turns this flag off while it waits, and act() then warns.
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) {
+    act(() => {
+      callback();
+    });
+  } else {
+    callback();
+  }
+}
