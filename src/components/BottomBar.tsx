@@ -13,7 +13,7 @@ export function BottomBar({children}: BottomBarProps) {
   return (
     <View
       style={{paddingBottom: insets.bottom}}
-      className="border-t-hairline border-divider bg-surface">
+      className="border-t border-divider bg-surface">
       <View className="gap-2 px-5 py-3">{children}</View>
     </View>
   );

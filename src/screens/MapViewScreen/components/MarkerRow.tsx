@@ -23,7 +23,7 @@ export function MarkerRow({marker}: MarkerRowProps) {
       accessibilityHint={subtitle}
       onPress={() => openMarker(marker.id)}
       className="px-5 active:bg-fill">
-      <View className="min-h-[88px] flex-row items-center gap-3 border-b-hairline border-divider py-2.5">
+      <View className="min-h-[88px] flex-row items-center gap-3 border-b border-divider py-2.5">
         <MarkerIcon
           iconId={marker.iconId}
           color={marker.iconColour}

@@ -35,7 +35,7 @@ export function ContactRow({
       aria-label={`${actionLabel} ${text}`}
       onPress={onPress}
       className="px-5 active:bg-fill">
-      <View className="min-h-14 flex-row items-center gap-3 border-b-hairline border-divider py-3">
+      <View className="min-h-14 flex-row items-center gap-3 border-b border-divider py-3">
         <Icon glyph={glyph} size={20} color="textTertiary" />
         <AppText color={textColor} numberOfLines={3} className="flex-1">
           {text}
