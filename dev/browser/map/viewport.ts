@@ -55,7 +55,7 @@ export function fitRegion(
       clampLatitude(latitude + latitudeDelta / 2),
     ],
     {
-      padding: Math.min(FIT_MARGIN_PIXELS, width / 4, height / 4),
+      padding: Math.min(FIT_MARGIN_PIXELS, width / 8, height / 8),
       duration: durationMs,
       linear: true,
     },
