@@ -1,6 +1,7 @@
 """A RoutingEngine that calls Valhalla's HTTP service."""
 
 from http import HTTPStatus
+from urllib.parse import urlsplit
 
 import urllib3
 from pydantic import BaseModel, NonNegativeFloat, ValidationError
@@ -46,8 +47,9 @@ def build_route_request(origin: Coordinates, destination: Coordinates) -> dict[s
 
 class ValhallaEngine:
     def __init__(self, base_url: str, timeout_seconds: float = ROUTING_TIMEOUT_SECONDS) -> None:
-        self._route_url = f"{base_url.rstrip('/')}/route"
-        self._http = urllib3.PoolManager(
+        self._route_path = f"{urlsplit(base_url).path.rstrip('/')}/route"
+        self._connection_pool = urllib3.connection_from_url(
+            base_url,
             maxsize=MAX_IDLE_CONNECTIONS,
             retries=False,
             timeout=urllib3.Timeout(total=timeout_seconds),
@@ -55,8 +57,8 @@ class ValhallaEngine:
 
     def find_route(self, origin: Coordinates, destination: Coordinates) -> Route | None:
         try:
-            response = self._http.request(
-                "POST", self._route_url, json=build_route_request(origin, destination)
+            response = self._connection_pool.request(
+                "POST", self._route_path, json=build_route_request(origin, destination)
             )
         except urllib3.exceptions.HTTPError as error:
             raise RoutingEngineError(type(error).__name__) from None
