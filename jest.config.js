@@ -31,6 +31,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/setupTimers.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // With a cold cache, the first render transforms React Native's lazy modules.
