@@ -47,6 +47,16 @@ module.exports = [
                 'Alert and Modal draw above every overlay of the app. Use Sheet.',
             },
             {
+              name: 'react',
+              importNames: [
+                'startTransition',
+                'useDeferredValue',
+                'useTransition',
+              ],
+              message:
+                'FlashList mutates its state while rendering, so an interrupted render crashes it.',
+            },
+            {
               name: 'lucide-react-native',
               allowTypeImports: true,
               message:

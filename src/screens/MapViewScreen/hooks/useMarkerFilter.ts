@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 
 import type {Marker} from '@/models/marker';
 import {filterMarkers} from '@/models/search';
@@ -8,8 +8,6 @@ const NO_MARKERS: Marker[] = [];
 
 export interface MarkerFilterState {
   searchText: string;
-  /** The text behind `matchingMarkers`. It lags so that typing is never blocked. */
-  appliedSearchText: string;
   /** The tags of this map, most used first. */
   tags: Tag[];
   selectedTagNames: string[];
@@ -26,7 +24,6 @@ export function useMarkerFilter(
 ): MarkerFilterState {
   const [searchText, setSearchText] = useState('');
   const [toggledTagNames, setToggledTagNames] = useState<string[]>([]);
-  const appliedSearchText = useDeferredValue(searchText.trim());
 
   const tags = useMemo(() => countTags(markers), [markers]);
   // A tag that has left the map has no chip to deselect it with.
@@ -40,10 +37,10 @@ export function useMarkerFilter(
   const matchingMarkers = useMemo(
     () =>
       filterMarkers(markers, {
-        searchText: appliedSearchText,
+        searchText,
         tagNames: selectedTagNames,
       }),
-    [markers, appliedSearchText, selectedTagNames],
+    [markers, searchText, selectedTagNames],
   );
 
   function toggleTag(tagName: string) {
@@ -61,10 +58,9 @@ export function useMarkerFilter(
 
   return {
     searchText,
-    appliedSearchText,
     tags,
     selectedTagNames,
-    isActive: appliedSearchText !== '' || selectedTagNames.length > 0,
+    isActive: searchText.trim() !== '' || selectedTagNames.length > 0,
     totalMarkerCount: markers.length,
     matchingMarkers,
     setSearchText,
