@@ -129,6 +129,23 @@ it('saves the current location', async () => {
   });
 });
 
+it('ignores a location that arrives after a manual move', async () => {
+  const {services} = await openPositionDialog();
+  let resolveLocation: (result: LocationResult) => void;
+  jest.mocked(services.location.getCurrentLocation).mockReturnValue(
+    new Promise(resolve => {
+      resolveLocation = resolve;
+    }),
+  );
+  await pressButton('Use my location');
+  await pressMap({latitude: 1, longitude: 2});
+
+  await act(async () => resolveLocation(services.location.result));
+
+  await screen.findByRole('button', {name: 'Use my location', busy: false});
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('1');
+});
+
 it.each<[LocationResult, RegExp]>([
   [{status: 'denied'}, /^Location is off for Pinfolio/],
   [{status: 'servicesDisabled'}, /^Turn on location services/],

@@ -54,7 +54,7 @@ export function ImageOrderRow({
       delayLongPress={DRAG_DELAY_MS}
       onLongPress={startDrag}
       className="bg-background px-5 active:bg-fill">
-      <View className="min-h-[72px] flex-row items-center gap-3 border-b-hairline border-divider">
+      <View className="min-h-[72px] flex-row items-center gap-3 border-b border-divider">
         <Thumbnail
           relativePath={image.relativePath}
           isCompact

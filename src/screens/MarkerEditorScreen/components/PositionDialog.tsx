@@ -6,7 +6,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/Button';
 import {ButtonPair} from '@/components/ButtonPair';
 import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
-import {useLocationRequest} from '@/hooks/useLocationRequest';
 import type {Coordinate} from '@/models/coordinate';
 import {FLOATING_SHADOW} from '@/theme/shadows';
 
@@ -27,19 +26,13 @@ export function PositionDialog({onClose}: PositionDialogProps) {
   const markerForm = useMarkerForm();
   const marker = useDraftMarker();
   const position = usePositionForm(markerForm.getValues('coordinate'));
-  const locationRequest = useLocationRequest();
+  const {locationRequest} = position;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {isDirty} = position.form.formState;
 
   function requestLocation() {
     Keyboard.dismiss();
-    locationRequest.mutate(undefined, {
-      onSuccess: result => {
-        if (result.status === 'found') {
-          position.moveMarkerAndMap(result.coordinate);
-        }
-      },
-    });
+    position.moveToCurrentLocation();
   }
 
   function applyCoordinate(coordinate: Coordinate) {
@@ -85,13 +78,13 @@ export function PositionDialog({onClose}: PositionDialogProps) {
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerClassName="gap-3 px-5 pb-1 pt-5">
-          <LocationResultBanner
-            result={locationRequest.data}
-            hasFailed={locationRequest.isError}
-          />
           <CoordinateFields
             control={position.form.control}
             onChangeText={position.changeText}
+          />
+          <LocationResultBanner
+            result={locationRequest.data}
+            hasFailed={locationRequest.isError}
           />
         </ScrollView>
         <View className="px-5 py-3">

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type RefObject, useRef, useState} from 'react';
 import {type UseFormReturn, useForm} from 'react-hook-form';
 
+import {useLocationRequest} from '@/hooks/useLocationRequest';
 import {
   type Coordinate,
   type CoordinateFormValues,
@@ -16,13 +17,18 @@ interface PositionForm {
   /** The latest valid value of the fields. */
   coordinate: Coordinate;
   moveMarker: (coordinate: Coordinate) => void;
-  moveMarkerAndMap: (coordinate: Coordinate) => void;
+  locationRequest: ReturnType<typeof useLocationRequest>;
+  moveToCurrentLocation: () => void;
   changeText: (fieldName: keyof CoordinateFormValues, text: string) => void;
 }
 
-/** Keeps the marker and the Latitude and Longitude fields in sync. */
+/**
+ * Keeps the marker and the Latitude and Longitude fields in sync. A manual
+ * change resets `locationRequest`, so that a late result cannot overwrite it.
+ */
 export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
   const mapRef = useRef<MapCanvasHandle>(null);
+  const locationRequest = useLocationRequest();
   const [coordinate, setCoordinate] = useState(initialCoordinate);
   const form = useForm<CoordinateFormValues, unknown, Coordinate>({
     resolver: zodResolver(coordinateFormSchema),
@@ -37,18 +43,30 @@ export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
     shouldValidate: form.formState.isSubmitted,
   };
 
-  function moveMarker(target: Coordinate) {
+  function setPosition(target: Coordinate) {
     setCoordinate(target);
     form.setValue('latitude', formatDegrees(target.latitude), options);
     form.setValue('longitude', formatDegrees(target.longitude), options);
   }
 
-  function moveMarkerAndMap(target: Coordinate) {
-    moveMarker(target);
-    mapRef.current?.panToCoordinate(target);
+  function moveMarker(target: Coordinate) {
+    locationRequest.reset();
+    setPosition(target);
+  }
+
+  function moveToCurrentLocation() {
+    locationRequest.mutate(undefined, {
+      onSuccess: result => {
+        if (result.status === 'found') {
+          setPosition(result.coordinate);
+          mapRef.current?.panToCoordinate(result.coordinate);
+        }
+      },
+    });
   }
 
   function changeText(fieldName: keyof CoordinateFormValues, text: string) {
+    locationRequest.reset();
     form.setValue(fieldName, text, options);
     const result = coordinateFormSchema.safeParse(form.getValues());
     if (result.success) {
@@ -57,5 +75,13 @@ export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
     }
   }
 
-  return {form, mapRef, coordinate, moveMarker, moveMarkerAndMap, changeText};
+  return {
+    form,
+    mapRef,
+    coordinate,
+    moveMarker,
+    locationRequest,
+    moveToCurrentLocation,
+    changeText,
+  };
 }

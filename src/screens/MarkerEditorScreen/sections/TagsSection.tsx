@@ -52,7 +52,9 @@ export function TagsSection() {
           ref={inputRef}
           aria-label="Tags"
           accessibilityHint={errorMessage}
-          placeholder={isAtLimit ? undefined : 'Add a tag'}
+          placeholder={
+            isAtLimit ? `${tags.length} of ${MAX_TAGS_PER_MARKER}` : 'Add a tag'
+          }
           value={pendingText}
           editable={isEditable}
           autoCapitalize="none"
