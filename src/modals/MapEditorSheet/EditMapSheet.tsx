@@ -28,11 +28,10 @@ export function EditMapSheet({mapBook, onDeleted, onClose}: EditMapSheetProps) {
         colour: mapBook.colour,
       }}
       markerCoordinates={markerCoordinates}
-      isSaving={updateMapBook.isPending}
-      saveError={updateMapBook.error}
-      onSave={fields =>
-        updateMapBook.mutate({mapId: mapBook.id, fields}, {onSuccess: onClose})
-      }
+      onSave={async fields => {
+        await updateMapBook.mutateAsync({mapId: mapBook.id, fields});
+        onClose();
+      }}
       onClose={onClose}
       extraAction={
         <Button

@@ -13,6 +13,7 @@ import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
 import {FormTextField} from '@/components/FormTextField';
 import {MapTile} from '@/components/MapTile';
 import {Sheet} from '@/components/Sheet';
+import {useSingleFlight} from '@/hooks/useSingleFlight';
 import type {Coordinate} from '@/models/coordinate';
 import {MAX_MAP_NAME_LENGTH, MAX_MAP_PURPOSE_LENGTH} from '@/models/limits';
 import {
@@ -27,9 +28,7 @@ interface MapFormSheetProps {
   title: string;
   initialValues: MapBookFormValues;
   markerCoordinates: readonly Coordinate[] | undefined;
-  isSaving: boolean;
-  saveError: Error | null;
-  onSave: (fields: MapBookFields) => void;
+  onSave: (fields: MapBookFields) => Promise<void>;
   onClose: () => void;
   /** Shown below the fields. */
   extraAction?: ReactNode;
@@ -41,8 +40,6 @@ export function MapFormSheet({
   title,
   initialValues,
   markerCoordinates,
-  isSaving,
-  saveError,
   onSave,
   onClose,
   extraAction,
@@ -58,7 +55,12 @@ export function MapFormSheet({
   });
   const {field: colourField} = useController({control, name: 'colour'});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [saveError, setSaveError] = useState<Error | null>(null);
 
+  const submitForm = useSingleFlight(() => {
+    setSaveError(null);
+    return handleSubmit(fields => onSave(fields).catch(setSaveError))();
+  });
   const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
   if (replacementSheet) {
@@ -97,11 +99,7 @@ export function MapFormSheet({
               />
             }
             primary={
-              <Button
-                label="Save"
-                isBusy={isSubmitting || isSaving}
-                onPress={handleSubmit(fields => onSave(fields))}
-              />
+              <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
             }
           />
         </>

@@ -18,13 +18,10 @@ export function NewMapSheet({onCreated, onClose}: NewMapSheetProps) {
       title="New map"
       initialValues={{name: '', purpose: '', colour}}
       markerCoordinates={[]}
-      isSaving={createMapBook.isPending}
-      saveError={createMapBook.error}
-      onSave={fields =>
-        createMapBook.mutate(fields, {
-          onSuccess: mapBook => onCreated(mapBook.id),
-        })
-      }
+      onSave={async fields => {
+        const mapBook = await createMapBook.mutateAsync(fields);
+        onCreated(mapBook.id);
+      }}
       onClose={onClose}
     />
   );
