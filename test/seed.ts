@@ -160,7 +160,7 @@ export function simulateFullDatabase(services: FakeServices): () => void {
   );
 }
 
-async function runWithNotebook<Result>(
+export async function runWithNotebook<Result>(
   services: FakeServices,
   callback: (notebook: Notebook) => Promise<Result>,
 ): Promise<Result> {

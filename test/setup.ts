@@ -1,6 +1,10 @@
 import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 
+import {
+  startLoopbackServer,
+  stopLoopbackServer,
+} from './fakeApi/loopbackServer';
 import {deleteTemporaryDirectories} from './node/temporaryDirectory';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -22,4 +26,6 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: timer => clearInterval(timer),
 });
 
+beforeAll(startLoopbackServer);
+afterAll(stopLoopbackServer);
 afterAll(deleteTemporaryDirectories);
