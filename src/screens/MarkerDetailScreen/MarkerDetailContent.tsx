@@ -70,7 +70,10 @@ export function MarkerDetailContent({marker}: MarkerDetailContentProps) {
         <NoteSection marker={marker} onEdit={openEditor} />
         <ContactSection marker={marker} />
       </ScrollView>
-      <ActionsSection onOpenInMapApp={() => openInMapApp(marker)} />
+      <ActionsSection
+        markerId={marker.id}
+        onOpenInMapApp={() => openInMapApp(marker)}
+      />
     </Screen>
   );
 }
