@@ -41,6 +41,7 @@ export function createWebMapUrl(coordinate: Coordinate): string {
   return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(formatPosition(coordinate))}`;
 }
 
-function formatPosition({latitude, longitude}: Coordinate): string {
+/** For example "35.68124,139.76713". */
+export function formatPosition({latitude, longitude}: Coordinate): string {
   return `${formatDegrees(latitude)},${formatDegrees(longitude)}`;
 }
