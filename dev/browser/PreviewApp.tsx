@@ -3,18 +3,19 @@ import {useMemo} from 'react';
 import {App} from '@/App';
 
 import {createBrowserServices} from './services/createBrowserServices';
+import {createPreviewConfiguration} from './services/previewConfiguration';
 import {getSettings, useSettings} from './settingsStore';
 
 const browserServices = createBrowserServices(getSettings);
 
 export function PreviewApp() {
-  const {hasMapsKey} = useSettings();
+  const {apiBaseUrl, hasMapsKey} = useSettings();
   const services = useMemo(
     () => ({
       ...browserServices,
-      configuration: {...browserServices.configuration, hasMapsKey},
+      configuration: createPreviewConfiguration({apiBaseUrl, hasMapsKey}),
     }),
-    [hasMapsKey],
+    [apiBaseUrl, hasMapsKey],
   );
 
   return <App services={services} />;

@@ -1,3 +1,5 @@
+import {DEV_SERVER_PORT} from '../devServer';
+
 export type OperationMode = 'normal' | 'slow' | 'failing';
 
 export type LocationMode =
@@ -5,6 +7,8 @@ export type LocationMode =
 
 /** The simulated state of the phone. The dev panel and Playwright both set it. */
 export interface PreviewSettings {
+  /** Read at launch. */
+  apiBaseUrl: string;
   isOffline: boolean;
   hasMapsKey: boolean;
   isStorageFull: boolean;
@@ -21,6 +25,7 @@ export interface PreviewSettings {
   /** `databaseReads` and `databaseWrites` apply to SQL that matches this regular expression. */
   faultSqlPattern: string;
   imageProcessing: OperationMode;
+  secureStorageReads: OperationMode;
   /** A slow operation takes this long, or until its mode changes. */
   slowDelayMs: number;
   /** Written by the app's external link service. */
@@ -30,6 +35,7 @@ export interface PreviewSettings {
 export type SettingsGetter = () => PreviewSettings;
 
 export const DEFAULT_SETTINGS: PreviewSettings = {
+  apiBaseUrl: `http://localhost:${DEV_SERVER_PORT}`,
   isOffline: false,
   hasMapsKey: true,
   isStorageFull: false,
@@ -43,6 +49,7 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   databaseWrites: 'normal',
   faultSqlPattern: '\\b(map_books|markers)\\b',
   imageProcessing: 'normal',
+  secureStorageReads: 'normal',
   slowDelayMs: 3000,
   lastOpenedUrl: null,
 };

@@ -2,12 +2,12 @@ import {useEffect, useState} from 'react';
 import {ActivityIndicator, DevSettings, StyleSheet} from 'react-native';
 
 import {App} from '@/App';
-import {createDeviceServices} from '@/device/createDeviceServices';
 
 import {type SampleSet, loadSampleData} from '../sampleData/loadSampleData';
 import {copyPhotoToTemporaryFile} from './copyPhotoToTemporaryFile';
+import {createDebugServices} from './createDebugServices';
 
-const services = createDeviceServices();
+const services = createDebugServices();
 
 /** The app on the phone's own services, with dev menu items that add sample data. */
 export function DebugApp() {

@@ -1,5 +1,8 @@
 import type {ClockService} from '@/services/ClockService';
 
 export function createClockService(): ClockService {
-  return {getCurrentDate: () => new Date()};
+  return {
+    getCurrentDate: () => new Date(),
+    getMonotonicTimeMs: () => performance.now(),
+  };
 }

@@ -13,6 +13,8 @@ import {createImagePickerService} from './imagePicker';
 import {createImageResizerService} from './imageResizer';
 import {createLocationService} from './location';
 import {GoogleMapCanvas} from './map/GoogleMapCanvas';
+import {GooglePanorama} from './panorama/GooglePanorama';
+import {createSecureStorageService} from './secureStorage';
 import {createSplashScreenService} from './splashScreen';
 
 /** Configures native modules and subscribes to them, so call it once. */
@@ -29,8 +31,10 @@ export function createDeviceServices(): Services {
     imagePicker: createImagePickerService(files),
     imageResizer: createImageResizerService(),
     location: createLocationService(),
+    secureStorage: createSecureStorageService(),
     splashScreen: createSplashScreenService(),
     MapCanvas: GoogleMapCanvas,
+    Panorama: GooglePanorama,
     SafeAreaProvider,
   };
 }

@@ -4,6 +4,11 @@ import type {EdgeInsets} from 'react-native-safe-area-context';
 import type {Coordinate, Region} from '@/models/coordinate';
 import type {MarkerIconId} from '@/models/markerIcons';
 
+export const ROUTE_LINE_WIDTH = 6;
+export const ROUTE_CASING_WIDTH = 10;
+
+export type MapType = 'standard' | 'satellite' | 'terrain';
+
 export interface MapCanvasMarker extends Coordinate {
   id: string;
   /** The marker's accessibility label. */
@@ -32,6 +37,10 @@ export interface MapCanvasProps {
   selectedMarkerId?: string | null;
   /** With a stable function, a marker re-renders only when its arguments change. */
   renderMarker: (marker: MapCanvasMarker, isSelected: boolean) => ReactElement;
+  /** Drawn under the markers, as an accent line on a casing in the surface color. */
+  routeCoordinates?: readonly Coordinate[];
+  /** Defaults to `standard`. */
+  mapType?: MapType;
   /** A static map ignores all gestures. */
   isStatic?: boolean;
   showsUserLocation?: boolean;

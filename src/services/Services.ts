@@ -11,6 +11,8 @@ import type {ImagePickerService} from './ImagePickerService';
 import type {ImageResizerService} from './ImageResizerService';
 import type {LocationService} from './LocationService';
 import type {MapCanvasProps} from './MapCanvas';
+import type {PanoramaProps} from './Panorama';
+import type {SecureStorageService} from './SecureStorageService';
 import type {SplashScreenService} from './SplashScreenService';
 
 /** Every capability of the phone that the app uses. An entry point supplies it. */
@@ -25,8 +27,10 @@ export interface Services {
   imagePicker: ImagePickerService;
   imageResizer: ImageResizerService;
   location: LocationService;
+  secureStorage: SecureStorageService;
   splashScreen: SplashScreenService;
   MapCanvas: ComponentType<MapCanvasProps>;
+  Panorama: ComponentType<PanoramaProps>;
   /** Provides the insets and frame contexts of react-native-safe-area-context. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

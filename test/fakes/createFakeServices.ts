@@ -3,6 +3,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import type {Services} from '@/services/Services';
 
+import {type FakeApi, createFakeApi} from '../fakeApi/createFakeApi';
 import {createNodeFileService} from '../node/nodeFileService';
 import {createTemporaryDirectory} from '../node/temporaryDirectory';
 import {createFakeClock} from './FakeClock';
@@ -12,20 +13,35 @@ import {createFakeImagePicker} from './FakeImagePicker';
 import {createFakeImageResizer} from './FakeImageResizer';
 import {createFakeLocation} from './FakeLocation';
 import {FakeMapCanvas} from './FakeMapCanvas';
+import {FakePanorama} from './FakePanorama';
+import {createFakeSecureStorage} from './FakeSecureStorage';
 
 export type FakeServices = ReturnType<typeof createDefaultServices>;
 
-/** A fresh install: real SQLite and real files in a temporary directory, and fakes for the rest. */
-export function createFakeServices<Overrides extends Partial<Services> = {}>(
-  overrides?: Overrides,
-): FakeServices & Overrides {
-  return Object.assign(createDefaultServices(), overrides);
+interface ServiceOverrides extends Partial<Services> {
+  /** Another phone's `api`, so that both use one server. */
+  api?: FakeApi;
 }
 
-function createDefaultServices() {
+/** A fresh install: real SQLite and real files in a temporary directory, and fakes for the rest. */
+export function createFakeServices<Overrides extends ServiceOverrides = {}>(
+  overrides?: Overrides,
+): FakeServices & Overrides {
+  return Object.assign(createDefaultServices(overrides?.api), overrides);
+}
+
+function createDefaultServices(api: FakeApi = createFakeApi()) {
   const rootDirectory = createTemporaryDirectory();
   const files = createNodeFileService(rootDirectory);
-  const configuration: Services['configuration'] = {hasMapsKey: true};
+  const configuration: Services['configuration'] = {
+    apiBaseUrl: api.baseUrl,
+    appVersion: '1.0.0',
+    hasMapsKey: true,
+    streetView: {
+      metadataUrl: `${api.baseUrl}/streetview/metadata`,
+      metadataKey: 'test-metadata-key',
+    },
+  };
   const externalLinks: jest.Mocked<Services['externalLinks']> = {
     hasSystemMapChooser: false,
     openUrl: jest.fn().mockResolvedValue(undefined),
@@ -33,6 +49,7 @@ function createDefaultServices() {
     openAppSettings: jest.fn().mockResolvedValue(undefined),
   };
   return {
+    api,
     clipboard: {copyText: jest.fn()},
     clock: createFakeClock(),
     configuration,
@@ -43,8 +60,10 @@ function createDefaultServices() {
     imagePicker: createFakeImagePicker(files),
     imageResizer: createFakeImageResizer(files),
     location: createFakeLocation(),
+    secureStorage: createFakeSecureStorage(),
     splashScreen: {hideSplashScreen: jest.fn().mockResolvedValue(undefined)},
     MapCanvas: FakeMapCanvas,
+    Panorama: FakePanorama,
     SafeAreaProvider,
   } satisfies Services;
 }

@@ -10,6 +10,7 @@ import './map.css';
 
 import {useMapGestures} from './useMapGestures';
 import {useMapLibre} from './useMapLibre';
+import {useMapStyle} from './useMapStyle';
 import {
   CAMERA_DURATION_MS,
   convertToLngLat,
@@ -26,6 +27,8 @@ export function BrowserMapCanvas({
   markers,
   selectedMarkerId,
   renderMarker,
+  routeCoordinates,
+  mapType = 'standard',
   isStatic = false,
   showsUserLocation = false,
   onPress,
@@ -34,7 +37,12 @@ export function BrowserMapCanvas({
   onMarkerDragEnd,
 }: MapCanvasProps) {
   const containerRef = useRef<HTMLDivElement>(null);
-  const map = useMapLibre(containerRef, {initialRegion, padding, isStatic});
+  const style = useMapStyle(mapType, routeCoordinates);
+  const map = useMapLibre(containerRef, style, {
+    initialRegion,
+    padding,
+    isStatic,
+  });
   useMapGestures(isStatic ? null : map, {onPress, onLongPress});
 
   useImperativeHandle(

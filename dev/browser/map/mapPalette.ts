@@ -43,3 +43,31 @@ export const DARK_MAP_PALETTE: MapPalette = {
   parkLabel: '#6BA37E',
   waterLabel: '#5783B8',
 };
+
+/** The preview has no imagery or relief, so these two map types are tints. */
+export const SATELLITE_MAP_PALETTE: MapPalette = {
+  ...DARK_MAP_PALETTE,
+  land: '#4A4F45',
+  water: '#16343F',
+  park: '#2F4A2A',
+  road: '#73756F',
+  majorRoad: '#8C8D86',
+  roadCasing: '#383C35',
+  motorway: '#A8A08A',
+  campus: '#57574C',
+  sand: '#9C9270',
+  districtLabel: '#F2F2F5',
+  roadLabel: '#F2F2F5',
+  cityLabel: '#FFFFFF',
+  parkLabel: '#BFE3B4',
+  waterLabel: '#A9CFE8',
+};
+
+export const TERRAIN_MAP_PALETTE: MapPalette = {
+  ...LIGHT_MAP_PALETTE,
+  land: '#E6E8D3',
+  water: '#A9CFE3',
+  park: '#BBD8A6',
+  roadCasing: '#CFD0B8',
+  campus: '#E0DCC4',
+};

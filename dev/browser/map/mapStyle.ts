@@ -3,11 +3,7 @@ import type {FillLayerSpecification, StyleSpecification} from 'maplibre-gl';
 import {CHICAGO_OUTLINE, STREET_BOUNDS} from './chicagoOutline';
 import {matchClass} from './expressions';
 import {createLabelLayers} from './labelLayers';
-import {
-  DARK_MAP_PALETTE,
-  LIGHT_MAP_PALETTE,
-  type MapPalette,
-} from './mapPalette';
+import type {MapPalette} from './mapPalette';
 import {createBridgeLayers, createRoadLayers} from './roadLayers';
 
 function getTileUrls(sourceName: string): string[] {
@@ -42,7 +38,7 @@ function createLanduseLayer(
 }
 
 /** Without a `glyphs` URL, MapLibre draws labels with the page's fonts. */
-function createMapStyle(palette: MapPalette): StyleSpecification {
+export function createMapStyle(palette: MapPalette): StyleSpecification {
   return {
     version: 8,
     sources: SOURCES,
@@ -140,6 +136,3 @@ function createMapStyle(palette: MapPalette): StyleSpecification {
     ],
   };
 }
-
-export const LIGHT_MAP_STYLE = createMapStyle(LIGHT_MAP_PALETTE);
-export const DARK_MAP_STYLE = createMapStyle(DARK_MAP_PALETTE);

@@ -1,4 +1,8 @@
-import {Map as MapLibreMap, setWorkerUrl} from 'maplibre-gl';
+import {
+  Map as MapLibreMap,
+  type StyleSpecification,
+  setWorkerUrl,
+} from 'maplibre-gl';
 import {
   type RefObject,
   useEffect,
@@ -6,11 +10,9 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import {useColorScheme} from 'react-native';
 
 import type {MapCanvasProps} from '@/services/MapCanvas';
 
-import {DARK_MAP_STYLE, LIGHT_MAP_STYLE} from './mapStyle';
 import {fitRegion, updatePadding} from './viewport';
 
 setWorkerUrl(
@@ -36,10 +38,10 @@ function exposeLoadingState(map: MapLibreMap): void {
 /** Creates a map in the container, and keeps its style and padding current. */
 export function useMapLibre(
   containerRef: RefObject<HTMLElement | null>,
+  style: StyleSpecification,
   {initialRegion, padding, isStatic}: MapOptions,
 ): MapLibreMap | null {
   const [map, setMap] = useState<MapLibreMap | null>(null);
-  const style = useColorScheme() === 'dark' ? DARK_MAP_STYLE : LIGHT_MAP_STYLE;
   const {top, right, bottom, left} = padding;
 
   const createMap = useEffectEvent((container: HTMLElement) => {

@@ -1,5 +1,6 @@
 import type {Services} from '@/services/Services';
 
+import {FakePanorama} from '../../FakePanorama';
 import {BrowserMapCanvas} from '../map/BrowserMapCanvas';
 import type {SettingsGetter} from '../previewSettings';
 import {subscribeToSettings} from '../settingsStore';
@@ -10,14 +11,19 @@ import {createBrowserImageResizerService} from './BrowserImageResizerService';
 import {createFakeExternalLinkService} from './FakeExternalLinkService';
 import {createFakeLocationService} from './FakeLocationService';
 import {FakeSafeAreaProvider} from './FakeSafeAreaProvider';
+import {createFakeSecureStorageService} from './FakeSecureStorageService';
+import {createPreviewConfiguration} from './previewConfiguration';
 
 export function createBrowserServices(getSettings: SettingsGetter): Services {
   return {
     clipboard: {
       copyText: text => navigator.clipboard.writeText(text).catch(console.warn),
     },
-    clock: {getCurrentDate: () => new Date()},
-    configuration: {hasMapsKey: getSettings().hasMapsKey},
+    clock: {
+      getCurrentDate: () => new Date(),
+      getMonotonicTimeMs: () => performance.now(),
+    },
+    configuration: createPreviewConfiguration(getSettings()),
     connectivity: {
       isOnline: () => !getSettings().isOffline,
       subscribe: subscribeToSettings,
@@ -28,8 +34,10 @@ export function createBrowserServices(getSettings: SettingsGetter): Services {
     imagePicker: createBrowserImagePickerService(getSettings),
     imageResizer: createBrowserImageResizerService(getSettings),
     location: createFakeLocationService(getSettings),
+    secureStorage: createFakeSecureStorageService(getSettings),
     splashScreen: {hideSplashScreen: () => Promise.resolve()},
     MapCanvas: BrowserMapCanvas,
+    Panorama: FakePanorama,
     SafeAreaProvider: FakeSafeAreaProvider,
   };
 }

@@ -7,6 +7,7 @@ import type {MapCanvasProps} from '@/services/MapCanvas';
 import {useThemeColors} from '@/theme/useThemeColors';
 
 import {GoogleMapMarker, getMarkerKey} from './GoogleMapMarker';
+import {GoogleMapRoute} from './GoogleMapRoute';
 import {createMapStyle} from './mapStyle';
 import {useLatestRef} from './useLatestRef';
 import {useNativeCamera} from './useNativeCamera';
@@ -21,6 +22,8 @@ export function GoogleMapCanvas({
   markers,
   selectedMarkerId,
   renderMarker,
+  routeCoordinates = [],
+  mapType = 'standard',
   isStatic = false,
   showsUserLocation = false,
   onPress,
@@ -69,6 +72,8 @@ export function GoogleMapCanvas({
           style={StyleSheet.absoluteFill}
           initialCamera={getCameraForRegion(initialRegion, viewport)}
           mapPadding={padding}
+          // Google's `hybrid` is satellite imagery with street names.
+          mapType={mapType === 'satellite' ? 'hybrid' : mapType}
           // Android reads userInterfaceStyle only at creation, so it stays fixed
           // and customMapStyle carries the color scheme.
           userInterfaceStyle="light"
@@ -89,6 +94,9 @@ export function GoogleMapCanvas({
           // A tap on the label of a park or landmark does not fire onPress.
           onPoiClick={event => onPress?.(event.nativeEvent.coordinate)}
           onLongPress={event => onLongPress?.(event.nativeEvent.coordinate)}>
+          {routeCoordinates.length > 1 && (
+            <GoogleMapRoute coordinates={routeCoordinates} />
+          )}
           {markers.map(marker => {
             const isSelected = marker.id === selectedMarkerId;
             return (
