@@ -80,6 +80,10 @@ test('existing marker', async ({app, page, captureScreenshot}) => {
     'src',
     coverUri!,
   );
+  await captureScreenshot('marker-editor-reordered');
+  expect(await getButton(page, 'Photo 1 of 4').boundingBox()).toMatchObject({
+    y,
+  });
 });
 
 test('position', async ({app, page, captureScreenshot}) => {

@@ -1,5 +1,9 @@
+import {useState} from 'react';
 import {View} from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, {
+  type ReorderableListReorderEvent,
+} from 'react-native-reorderable-list';
+import {runOnUIAsync} from 'react-native-worklets';
 
 import {AppText} from '@/components/AppText';
 import {BottomBar} from '@/components/BottomBar';
@@ -15,6 +19,15 @@ interface ImageOrderDialogProps {
 
 export function ImageOrderDialog({onClose}: ImageOrderDialogProps) {
   const {images, moveImage} = useFormImages();
+  const [dropCount, setDropCount] = useState(0);
+
+  // The list resets its drag state on the UI runtime, and a row that mounts
+  // earlier keeps a drag offset. New keys remount the rows after that reset.
+  async function handleReorder({from, to}: ReorderableListReorderEvent) {
+    await waitForUiRuntime();
+    moveImage(from, to);
+    setDropCount(count => count + 1);
+  }
 
   return (
     <FullScreenDialog title="Reorder photos" onDismiss={onClose}>
@@ -24,8 +37,8 @@ export function ImageOrderDialog({onClose}: ImageOrderDialogProps) {
       <View className="flex-1">
         <ReorderableList
           data={images}
-          keyExtractor={image => image.relativePath}
-          onReorder={({from, to}) => moveImage(from, to)}
+          keyExtractor={image => `${image.relativePath}:${dropCount}`}
+          onReorder={handleReorder}
           renderItem={({item, index}) => (
             <ImageOrderRow
               image={item}
@@ -41,4 +54,10 @@ export function ImageOrderDialog({onClose}: ImageOrderDialogProps) {
       </BottomBar>
     </FullScreenDialog>
   );
+}
+
+function waitForUiRuntime(): Promise<void> {
+  return runOnUIAsync(() => {
+    'worklet';
+  });
 }
