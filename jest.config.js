@@ -1,9 +1,12 @@
 /** Packages that publish ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
+  '@exodus/bytes',
+  '@noble/hashes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'entities',
   'fast-check',
   'jotai',
   'lucide-react-native',

@@ -1,3 +1,8 @@
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
 /** All paths are absolute, without a `file://` scheme or percent-encoding. */
 export interface FileService {
   /** Persistent and private to the app. Its path can change between launches. */
@@ -11,6 +16,14 @@ export interface FileService {
   pathExists(path: string): Promise<boolean>;
   /** `destinationPath` must not exist: iOS rejects and Android overwrites. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** `destinationPath` must not exist, and its directory must. */
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Creates or replaces a UTF-8 file. Memory use is many times the size of `text`. */
+  writeText(path: string, text: string): Promise<void>;
+  /** Creates the file if necessary. Write a large file in chunks of about 250 KB that split no surrogate pair. */
+  appendText(path: string, text: string): Promise<void>;
+  /** Reads the whole file without `range`. The result is shorter, or empty, at the end of the file. */
+  readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Deletes a file or a directory tree, and succeeds if the path is absent. */
   deletePath(path: string): Promise<void>;
   getFileSize(path: string): Promise<number>;

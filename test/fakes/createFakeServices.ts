@@ -3,18 +3,25 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import type {Services} from '@/services/Services';
 
+import {createInMemoryBilling} from '../../dev/FakeBilling';
 import {type FakeApi, createFakeApi} from '../fakeApi/createFakeApi';
 import {createNodeFileService} from '../node/nodeFileService';
+import {createNodeZipService} from '../node/nodeZipService';
 import {createTemporaryDirectory} from '../node/temporaryDirectory';
+import {createFakeAppLifecycle} from './FakeAppLifecycle';
+import {createFakeBiometrics} from './FakeBiometrics';
 import {createFakeClock} from './FakeClock';
 import {createFakeConnectivity} from './FakeConnectivity';
 import {createFakeDatabase} from './FakeDatabase';
+import {createFakeDocuments} from './FakeDocuments';
+import {createFakeFileTransfer} from './FakeFileTransfer';
 import {createFakeImagePicker} from './FakeImagePicker';
 import {createFakeImageResizer} from './FakeImageResizer';
 import {createFakeLocation} from './FakeLocation';
 import {FakeMapCanvas} from './FakeMapCanvas';
 import {FakePanorama} from './FakePanorama';
 import {createFakeSecureStorage} from './FakeSecureStorage';
+import {createFakeShare} from './FakeShare';
 
 export type FakeServices = ReturnType<typeof createDefaultServices>;
 
@@ -50,20 +57,27 @@ function createDefaultServices(api: FakeApi = createFakeApi()) {
   };
   return {
     api,
-    clipboard: {copyText: jest.fn()},
+    appLifecycle: createFakeAppLifecycle(),
+    billing: createInMemoryBilling(),
+    biometrics: createFakeBiometrics(),
+    clipboard: {copyText: jest.fn(), readText: jest.fn().mockResolvedValue('')},
     clock: createFakeClock(),
     configuration,
     connectivity: createFakeConnectivity(),
     database: createFakeDatabase(join(rootDirectory, 'pinfolio.sqlite')),
+    documents: createFakeDocuments(files),
     externalLinks,
     files,
+    fileTransfer: createFakeFileTransfer(),
     imagePicker: createFakeImagePicker(files),
     imageResizer: createFakeImageResizer(files),
     location: createFakeLocation(),
     secureStorage: createFakeSecureStorage(),
+    share: createFakeShare(files),
     splashScreen: {hideSplashScreen: jest.fn().mockResolvedValue(undefined)},
+    zip: createNodeZipService(files),
     MapCanvas: FakeMapCanvas,
     Panorama: FakePanorama,
     SafeAreaProvider,
-  } satisfies Services;
+  } satisfies Required<ServiceOverrides>;
 }

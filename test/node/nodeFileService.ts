@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import {join} from 'node:path';
 
-import type {FileService} from '@/services/FileService';
+import type {ByteRange, FileService} from '@/services/FileService';
 
 export interface NodeFileService extends FileService {
   /** The result of `getFreeSpaceBytes`. */
@@ -28,6 +28,12 @@ export function createNodeFileService(rootDirectory: string): NodeFileService {
       fs.linkSync(sourcePath, destinationPath);
       fs.unlinkSync(sourcePath);
     },
+    copyFile: async (sourcePath, destinationPath) =>
+      fs.copyFileSync(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL),
+    writeText: async (path, text) => fs.writeFileSync(path, text),
+    appendText: async (path, text) => fs.appendFileSync(path, text),
+    readBytes: async (path, range) =>
+      readRange(path, range ?? {offset: 0, length: fs.statSync(path).size}),
     deletePath: async path => fs.rmSync(path, {recursive: true, force: true}),
     getFileSize: async path => fs.statSync(path).size,
     computeSha256: async path =>
@@ -38,4 +44,14 @@ export function createNodeFileService(rootDirectory: string): NodeFileService {
   fs.mkdirSync(files.documentDirectory);
   fs.mkdirSync(files.cacheDirectory);
   return files;
+}
+
+function readRange(path: string, {offset, length}: ByteRange): Uint8Array {
+  const bytes = new Uint8Array(length);
+  const descriptor = fs.openSync(path, 'r');
+  try {
+    return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+  } finally {
+    fs.closeSync(descriptor);
+  }
 }
