@@ -11,6 +11,11 @@ export interface PreviewControls {
   restartWithData(dataSet: DataSet): void;
   /** Keeps the database rows, so that the app finds their files missing. */
   deleteImageFiles(): Promise<void>;
+  clearSecureStorage(): void;
+  /** Backgrounds the app, advances both clocks and activates the app. */
+  runInBackground(durationMs: number): void;
+  /** Simulates "Open with Pinfolio". */
+  receiveDocument(file: File): Promise<void>;
   /** Counts database, file and map work in progress, but no simulated delay. */
   countPendingOperations(): number;
 }

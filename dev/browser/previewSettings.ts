@@ -1,3 +1,6 @@
+import type {AppLifecycleState} from '@/services/AppLifecycleService';
+
+import type {FakeBillingState} from '../FakeBilling';
 import {DEV_SERVER_PORT} from '../devServer';
 
 export type OperationMode = 'normal' | 'slow' | 'failing';
@@ -6,8 +9,7 @@ export type LocationMode =
   'notAsked' | 'granted' | 'denied' | 'servicesDisabled' | 'slow' | 'timeout';
 
 /** The simulated state of the phone. The dev panel and Playwright both set it. */
-export interface PreviewSettings {
-  /** Read at launch. */
+export interface PreviewSettings extends FakeBillingState {
   apiBaseUrl: string;
   isOffline: boolean;
   hasMapsKey: boolean;
@@ -15,6 +17,13 @@ export interface PreviewSettings {
   /** The first location request changes `notAsked` to `granted`. */
   location: LocationMode;
   camera: 'available' | 'denied' | 'unavailable';
+  lifecycleState: AppLifecycleState;
+  /** Added to wall time and to monotonic time. */
+  clockOffsetMs: number;
+  biometricKind: 'none' | 'faceId' | 'touchId' | 'fingerprint';
+  isBiometricRecognized: boolean;
+  /** With null, the app reads the browser's clipboard. */
+  clipboardText: string | null;
   /** The URL schemes of the installed map apps. */
   installedMapSchemes: string[];
   hasSystemMapChooser: boolean;
@@ -26,10 +35,15 @@ export interface PreviewSettings {
   faultSqlPattern: string;
   imageProcessing: OperationMode;
   secureStorageReads: OperationMode;
+  archiving: OperationMode;
+  fileTransfers: OperationMode;
+  billingRequests: OperationMode;
   /** A slow operation takes this long, or until its mode changes. */
   slowDelayMs: number;
   /** Written by the app's external link service. */
   lastOpenedUrl: string | null;
+  /** Written by the app's share service. */
+  lastSharedText: string | null;
 }
 
 export type SettingsGetter = () => PreviewSettings;
@@ -41,6 +55,13 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   isStorageFull: false,
   location: 'notAsked',
   camera: 'available',
+  lifecycleState: 'active',
+  clockOffsetMs: 0,
+  biometricKind: 'none',
+  isBiometricRecognized: true,
+  clipboardText: null,
+  billingOutcome: 'success',
+  purchaseToken: null,
   installedMapSchemes: ['maps', 'comgooglemaps', 'waze'],
   hasSystemMapChooser: false,
   isLinkFailing: false,
@@ -50,6 +71,10 @@ export const DEFAULT_SETTINGS: PreviewSettings = {
   faultSqlPattern: '\\b(map_books|markers)\\b',
   imageProcessing: 'normal',
   secureStorageReads: 'normal',
+  archiving: 'normal',
+  fileTransfers: 'normal',
+  billingRequests: 'normal',
   slowDelayMs: 3000,
   lastOpenedUrl: null,
+  lastSharedText: null,
 };

@@ -7,6 +7,9 @@ import './appPage.css';
 import {countPendingOperations} from './pendingOperations';
 import {DATA_SETS, type DataSet} from './previewControls';
 import {deleteImageFiles, replaceData} from './previewData';
+import {receiveDocument} from './services/BrowserDocumentService';
+import {runInBackground} from './services/FakeAppLifecycleService';
+import {clearSecureStorage} from './services/FakeSecureStorageService';
 import {getSettings, updateSettings} from './settingsStore';
 
 /** Applies `?data=DATA_SET&settings=JSON` once: a reload does not repeat it. */
@@ -37,6 +40,9 @@ export async function renderAppPage(root: Root): Promise<void> {
     updateSettings,
     restartWithData,
     deleteImageFiles,
+    clearSecureStorage,
+    runInBackground,
+    receiveDocument,
     countPendingOperations,
   };
 }

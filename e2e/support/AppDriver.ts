@@ -1,9 +1,10 @@
-import type {Locator, Page} from '@playwright/test';
-import {globSync} from 'node:fs';
+import type {FileChooser, Locator, Page} from '@playwright/test';
+import {globSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import type {DataSet} from '../../dev/browser/previewControls';
 import type {PreviewSettings} from '../../dev/browser/previewSettings';
+import {API_URL} from './apiUrl';
 import {waitUntilIdle} from './waitUntilIdle';
 
 const SAMPLE_IMAGE_PATTERN = path.resolve(
@@ -26,6 +27,11 @@ interface Position {
   y: number;
 }
 
+interface TestDocument<Content = string | Buffer> {
+  fileName: string;
+  content: Content;
+}
+
 /** Operates the simulated phone around the app. */
 export class AppDriver {
   /** The interactive map of the top screen. */
@@ -38,7 +44,11 @@ export class AppDriver {
   /** Without `data`, the app starts as a fresh install. */
   async open({data, settings}: OpenOptions = {}): Promise<void> {
     const parameters = new URLSearchParams({
-      settings: JSON.stringify({slowDelayMs: SLOW_DELAY_MS, ...settings}),
+      settings: JSON.stringify({
+        apiBaseUrl: API_URL,
+        slowDelayMs: SLOW_DELAY_MS,
+        ...settings,
+      }),
       ...(data && {data}),
     });
     await this.page.goto(`/?${parameters}`);
@@ -65,6 +75,26 @@ export class AppDriver {
     );
   }
 
+  getLastSharedText(): Promise<string | null> {
+    return this.page.evaluate(
+      () => window.previewControls.getSettings().lastSharedText,
+    );
+  }
+
+  /** Backgrounds the app, advances both clocks and activates the app. */
+  runInBackground(durationMs: number): Promise<void> {
+    return this.page.evaluate(
+      duration => window.previewControls.runInBackground(duration),
+      durationMs,
+    );
+  }
+
+  clearSecureStorage(): Promise<void> {
+    return this.page.evaluate(() =>
+      window.previewControls.clearSecureStorage(),
+    );
+  }
+
   deleteImageFiles(): Promise<void> {
     return this.page.evaluate(() => window.previewControls.deleteImageFiles());
   }
@@ -80,15 +110,56 @@ export class AppDriver {
     const imagePaths = Array.from({length: imageCount}, () => samplePaths)
       .flat()
       .slice(0, imageCount);
-    const [fileChooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
+    const fileChooser = await this.openFileChooser(trigger);
+    await fileChooser.setFiles(imagePaths);
+  }
+
+  /** Presses `trigger`, and answers the document picker. */
+  async chooseDocument(
+    trigger: Locator,
+    {fileName, content}: TestDocument,
+  ): Promise<void> {
+    const fileChooser = await this.openFileChooser(trigger);
+    await fileChooser.setFiles({
+      name: fileName,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  /** Simulates "Open with Pinfolio". */
+  receiveDocument({fileName, content}: TestDocument): Promise<void> {
+    return this.page.evaluate(
+      ({name, bytes}) =>
+        window.previewControls.receiveDocument(
+          new File([new Uint8Array(bytes)], name),
+        ),
+      {name: fileName, bytes: [...Buffer.from(content)]},
+    );
+  }
+
+  /** Presses `trigger`, and resolves with the file that the app shares or saves. */
+  async captureDownload(trigger: Locator): Promise<TestDocument<Buffer>> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
       trigger.click(),
     ]);
-    await fileChooser.setFiles(imagePaths);
+    return {
+      fileName: download.suggestedFilename(),
+      content: readFileSync(await download.path()),
+    };
   }
 
   waitUntilIdle(): Promise<void> {
     return waitUntilIdle(this.page);
+  }
+
+  private async openFileChooser(trigger: Locator): Promise<FileChooser> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      trigger.click(),
+    ]);
+    return fileChooser;
   }
 
   private async waitForLaunch(): Promise<void> {

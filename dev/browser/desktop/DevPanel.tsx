@@ -1,11 +1,20 @@
 import type {DataSet} from '../previewControls';
 import {DEFAULT_SETTINGS} from '../previewSettings';
+import {chooseFiles} from '../services/fileDialogs';
 import {updateSettings, useSettings} from '../settingsStore';
+import {FaultControls} from './FaultControls';
+import {LockControls} from './LockControls';
 import {MapAppSwitches, SettingSelect, SettingSwitch} from './SettingControls';
 
 import './devPanel.css';
 
-const OPERATION_LABELS = {normal: 'Normal', slow: 'Slow', failing: 'Failing'};
+const BILLING_LABELS = {
+  success: 'Succeeds',
+  cancel: 'Cancelled',
+  pending: 'Pending',
+  error: 'Fails',
+  unavailable: 'Unavailable',
+};
 const CAMERA_LABELS = {
   available: 'Allowed',
   denied: 'Denied',
@@ -25,13 +34,21 @@ interface DevPanelProps {
 }
 
 export function DevPanel({getAppWindow}: DevPanelProps) {
-  const {lastOpenedUrl} = useSettings();
+  const {lastOpenedUrl, lastSharedText} = useSettings();
 
+  const getControls = () => getAppWindow()?.previewControls;
   const restartApp = () => getAppWindow()?.location?.reload();
   const restartWithData = (dataSet: DataSet) =>
-    getAppWindow()?.previewControls?.restartWithData(dataSet);
+    getControls()?.restartWithData(dataSet);
   const deleteImageFiles = () =>
-    getAppWindow()?.previewControls?.deleteImageFiles().then(restartApp);
+    getControls()?.deleteImageFiles().then(restartApp);
+
+  async function openDocumentInApp() {
+    const [file] = await chooseFiles();
+    if (file) {
+      await getControls()?.receiveDocument(file);
+    }
+  }
 
   return (
     <aside className="panel" aria-label="Dev panel">
@@ -53,6 +70,10 @@ export function DevPanel({getAppWindow}: DevPanelProps) {
         <button onClick={() => restartWithData('empty')}>
           Erase everything
         </button>
+        <button onClick={openDocumentInApp}>Open with Pinfolio</button>
+        <button onClick={() => updateSettings({purchaseToken: null})}>
+          Erase purchase
+        </button>
         <button onClick={restartApp}>Restart app</button>
         <button onClick={() => updateSettings(DEFAULT_SETTINGS)}>
           Reset switches
@@ -71,6 +92,11 @@ export function DevPanel({getAppWindow}: DevPanelProps) {
         label="Camera"
         optionLabels={CAMERA_LABELS}
       />
+      <SettingSelect
+        name="billingOutcome"
+        label="Purchase"
+        optionLabels={BILLING_LABELS}
+      />
       <SettingSwitch name="hasMapsKey" label="Maps key" />
 
       <details>
@@ -82,34 +108,17 @@ export function DevPanel({getAppWindow}: DevPanelProps) {
         />
       </details>
 
-      <details>
-        <summary>Faults</summary>
-        <SettingSelect
-          name="databaseOpen"
-          label="Database open"
-          optionLabels={OPERATION_LABELS}
-        />
-        <SettingSelect
-          name="databaseReads"
-          label="Database reads"
-          optionLabels={OPERATION_LABELS}
-        />
-        <SettingSelect
-          name="databaseWrites"
-          label="Database writes"
-          optionLabels={OPERATION_LABELS}
-        />
-        <SettingSelect
-          name="imageProcessing"
-          label="Photo processing"
-          optionLabels={OPERATION_LABELS}
-        />
-        <SettingSwitch name="isStorageFull" label="Storage full" />
-        <SettingSwitch name="isLinkFailing" label="Links fail to open" />
-      </details>
+      <LockControls
+        onRunInBackground={durationMs =>
+          getControls()?.runInBackground(durationMs)
+        }
+      />
+      <FaultControls />
 
       <h2>Last opened URL</h2>
       <output>{lastOpenedUrl ?? 'None yet'}</output>
+      <h2>Last shared text</h2>
+      <output>{lastSharedText ?? 'Nothing yet'}</output>
     </aside>
   );
 }

@@ -2,17 +2,32 @@ import type {FileService} from '@/services/FileService';
 
 import {trackOperation} from '../pendingOperations';
 import type {SettingsGetter} from '../previewSettings';
-import {deletePath, getDirectory, moveFile, pathExists, readFile} from './opfs';
+import {
+  CACHE_DIRECTORY,
+  DOCUMENT_DIRECTORY,
+  appendText,
+  deletePath,
+  getDirectory,
+  moveFile,
+  pathExists,
+  readFile,
+  writeFile,
+} from './opfs';
 
-const DOCUMENT_DIRECTORY = '/documents';
 const FREE_SPACE_BYTES = 32 * 1024 ** 3;
 
 export function createBrowserFileService(
   getSettings: SettingsGetter,
 ): FileService {
+  function assertFreeSpace(path: string): void {
+    if (getSettings().isStorageFull) {
+      throw new Error(`ENOSPC: no space left on device, ${path}`);
+    }
+  }
+
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
-    cacheDirectory: '/cache',
+    cacheDirectory: CACHE_DIRECTORY,
     async createDirectory(path) {
       await trackOperation(getDirectory(path, {create: true}));
     },
@@ -22,13 +37,30 @@ export function createBrowserFileService(
     },
     pathExists: path => trackOperation(pathExists(path)),
     async moveFile(sourcePath, destinationPath) {
-      if (
-        getSettings().isStorageFull &&
-        destinationPath.startsWith(DOCUMENT_DIRECTORY)
-      ) {
-        throw new Error(`ENOSPC: no space left on device, ${destinationPath}`);
+      if (destinationPath.startsWith(DOCUMENT_DIRECTORY)) {
+        assertFreeSpace(destinationPath);
       }
       await trackOperation(moveFile(sourcePath, destinationPath));
+    },
+    async copyFile(sourcePath, destinationPath) {
+      assertFreeSpace(destinationPath);
+      const file = await readFile(sourcePath);
+      await trackOperation(writeFile(destinationPath, file));
+    },
+    async writeText(path, text) {
+      assertFreeSpace(path);
+      await trackOperation(writeFile(path, text));
+    },
+    async appendText(path, text) {
+      assertFreeSpace(path);
+      await trackOperation(appendText(path, text));
+    },
+    async readBytes(path, range) {
+      const file = await readFile(path);
+      const content = range
+        ? file.slice(range.offset, range.offset + range.length)
+        : file;
+      return new Uint8Array(await trackOperation(content.arrayBuffer()));
     },
     deletePath,
     getFileSize: async path => (await readFile(path)).size,

@@ -4,27 +4,13 @@ import type {
 } from '@/services/ImagePickerService';
 
 import type {SettingsGetter} from '../previewSettings';
+import {chooseFiles} from './fileDialogs';
 import {deletePath, writeTemporaryFile} from './opfs';
 
 const PICKER_DIRECTORY = '/picker';
 
-function chooseImageFiles(allowsMultiple: boolean): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.multiple = allowsMultiple;
-  input.hidden = true;
-  document.body.append(input);
-
-  return new Promise<File[]>(resolve => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  }).finally(() => input.remove());
-}
-
 async function pickImages(maxCount: number): Promise<ImagePickerResult> {
-  const files = await chooseImageFiles(maxCount > 1);
+  const files = await chooseFiles({accept: 'image/*', multiple: maxCount > 1});
   if (files.length === 0) {
     return {status: 'cancelled'};
   }

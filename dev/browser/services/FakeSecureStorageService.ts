@@ -5,6 +5,12 @@ import {simulateFault} from './simulateFault';
 
 const KEY_PREFIX = 'secureStorage.';
 
+export function clearSecureStorage(): void {
+  Object.keys(localStorage)
+    .filter(key => key.startsWith(KEY_PREFIX))
+    .forEach(key => localStorage.removeItem(key));
+}
+
 /** Items are in localStorage, so they outlive erased data as iOS items outlive a reinstall. */
 export function createFakeSecureStorageService(
   getSettings: SettingsGetter,

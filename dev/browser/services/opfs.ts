@@ -7,6 +7,8 @@ declare global {
   }
 }
 
+export const DOCUMENT_DIRECTORY = '/documents';
+export const CACHE_DIRECTORY = '/cache';
 const TEMPORARY_DIRECTORY = '/temporary';
 
 /** Each lookup is a round trip to the browser process, so handles are cached. */
@@ -22,7 +24,14 @@ export async function getDirectory(
   let directory = directoriesByPath.get(path);
   if (directory === undefined) {
     const {parent, name} = await resolveEntry(path, options);
-    directory = await parent.getDirectoryHandle(name, options);
+    // These two always exist on a phone.
+    const isSystemDirectory = [DOCUMENT_DIRECTORY, CACHE_DIRECTORY].includes(
+      path,
+    );
+    directory = await parent.getDirectoryHandle(name, {
+      create: isSystemDirectory,
+      ...options,
+    });
     directoriesByPath.set(path, directory);
   }
   return directory;
@@ -58,6 +67,35 @@ export async function moveFile(
   await handle.move(parent, name);
 }
 
+export async function writeFile(
+  path: string,
+  content: FileSystemWriteChunkType,
+): Promise<void> {
+  const handle = await getFileHandle(path, {create: true});
+  const stream = await handle.createWritable();
+  await stream.write(content);
+  await stream.close();
+}
+
+export async function appendText(path: string, text: string): Promise<void> {
+  const handle = await getFileHandle(path, {create: true});
+  await writeFile(path, new Blob([await handle.getFile(), text]));
+}
+
+/** Resolves with the paths of all files in the tree, relative to `path`. */
+export async function listFileTree(path: string): Promise<string[]> {
+  const filePaths: string[] = [];
+  for await (const {kind, name} of (await getDirectory(path)).values()) {
+    if (kind === 'file') {
+      filePaths.push(name);
+    } else {
+      const childPaths = await listFileTree(`${path}/${name}`);
+      filePaths.push(...childPaths.map(childPath => `${name}/${childPath}`));
+    }
+  }
+  return filePaths;
+}
+
 /** Resolves with the path of a new file in `directory`. */
 export async function writeTemporaryFile(
   content: Blob,
@@ -65,10 +103,7 @@ export async function writeTemporaryFile(
 ): Promise<string> {
   const path = `${directory}/${crypto.randomUUID()}`;
   await getDirectory(directory, {create: true});
-  const handle = await getFileHandle(path, {create: true});
-  const stream = await handle.createWritable();
-  await stream.write(content);
-  await stream.close();
+  await writeFile(path, content);
   return path;
 }
 
