@@ -58,3 +58,7 @@ export function formatDuration(seconds: number): string {
     ? `${hourCount} hr`
     : `${hourCount} hr ${minuteCount} min`;
 }
+
+function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
