@@ -1,0 +1,1 @@
+export {StreetViewScreen} from './StreetViewScreen';
