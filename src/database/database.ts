@@ -3,6 +3,12 @@ import pLimit from 'p-limit';
 import {translateStorageError} from '@/models/errors';
 import type {DatabaseConnection, SqlValue} from '@/services/DatabaseService';
 
+/** SQLITE_MAX_VARIABLE_NUMBER. */
+const MAX_PARAMETER_COUNT = 32766;
+
+/** Follows a column name. Its one parameter is a JSON array of any length. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
 export interface DatabaseReader {
   /** `Row` declares the columns that `sql` selects, and is not checked. */
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
@@ -51,6 +57,30 @@ export async function selectCount(
 ): Promise<number> {
   const [row] = await reader.selectRows<{count: number}>(sql, parameters);
   return row?.count ?? 0;
+}
+
+/**
+ * Appends a VALUES clause to `insertSql`, and inserts `rows` in as few
+ * statements as possible, because each is an asynchronous native call.
+ */
+export async function insertRows(
+  transaction: Transaction,
+  insertSql: string,
+  rows: readonly SqlValue[][],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (firstRow === undefined) {
+    return;
+  }
+  const rowSql = `(${firstRow.map(() => '?').join()})`;
+  const batchSize = Math.floor(MAX_PARAMETER_COUNT / firstRow.length);
+  for (let index = 0; index < rows.length; index += batchSize) {
+    const batch = rows.slice(index, index + batchSize);
+    await transaction.execute(
+      `${insertSql} VALUES ${batch.map(() => rowSql).join()}`,
+      batch.flat(),
+    );
+  }
 }
 
 async function runAtomically<Result>(

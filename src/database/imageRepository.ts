@@ -3,22 +3,37 @@ import {v4 as createUuid} from 'uuid';
 import {assertWithinLimit} from '@/models/errors';
 import type {ImageFile, ImageSize, MarkerImage} from '@/models/markerImage';
 
-import {type DatabaseReader, type Transaction, selectCount} from './database';
+import {
+  type DatabaseReader,
+  IN_JSON_ARRAY,
+  type Transaction,
+  insertRows,
+  selectCount,
+} from './database';
 
 const FROM_IMAGES_OF_MAP = `
   FROM marker_images JOIN markers ON markers.id = marker_id
   WHERE map_id = ?`;
 
+export const IMAGE_COLUMNS = `
+  id, marker_id AS markerId, relative_path AS relativePath, width, height,
+  size_bytes AS sizeBytes, sha256, sort_index AS sortIndex, created_at AS createdAt`;
+
 export function listMarkerImages(
   reader: DatabaseReader,
   markerId: string,
 ): Promise<MarkerImage[]> {
+  return listImagesOfMarkers(reader, [markerId]);
+}
+
+export function listImagesOfMarkers(
+  reader: DatabaseReader,
+  markerIds: readonly string[],
+): Promise<MarkerImage[]> {
   return reader.selectRows(
-    `SELECT id, marker_id AS markerId, relative_path AS relativePath,
-       width, height, size_bytes AS sizeBytes, sha256,
-       sort_index AS sortIndex, created_at AS createdAt
-     FROM marker_images WHERE marker_id = ? ORDER BY sort_index`,
-    [markerId],
+    `SELECT ${IMAGE_COLUMNS} FROM marker_images
+     WHERE marker_id ${IN_JSON_ARRAY} ORDER BY marker_id, sort_index`,
+    [JSON.stringify(markerIds)],
   );
 }
 
@@ -47,7 +62,7 @@ export async function findImageSize(
   relativePath: string,
 ): Promise<ImageSize | null> {
   const [size] = await reader.selectRows<ImageSize>(
-    'SELECT width, height FROM marker_images WHERE relative_path = ?',
+    'SELECT width, height FROM image_references WHERE relative_path = ?',
     [relativePath],
   );
   return size ?? null;
@@ -60,7 +75,7 @@ export async function filterUnreferencedPaths(
 ): Promise<string[]> {
   const rows = await reader.selectRows<{value: string}>(
     `SELECT value FROM json_each(?)
-     WHERE NOT EXISTS (SELECT 1 FROM marker_images WHERE relative_path = value)`,
+     WHERE NOT EXISTS (SELECT 1 FROM image_references WHERE relative_path = value)`,
     [JSON.stringify(relativePaths)],
   );
   return rows.map(row => row.value);
@@ -77,21 +92,22 @@ export async function setMarkerImages(
   images: readonly ImageFile[],
   timestamp: string,
 ): Promise<string[]> {
-  assertWithinLimit('images', images.length);
+  assertWithinLimit('images', {addedCount: images.length});
   const deletedRows = await transaction.selectRows<{relativePath: string}>(
     `DELETE FROM marker_images
-     WHERE marker_id = ? AND relative_path NOT IN (SELECT value FROM json_each(?))
+     WHERE marker_id = ? AND relative_path NOT ${IN_JSON_ARRAY}
      RETURNING relative_path AS relativePath`,
     [markerId, JSON.stringify(images.map(image => image.relativePath))],
   );
 
   const retainedImages = await listMarkerImages(transaction, markerId);
+  const addedImages: MarkerImage[] = [];
   for (const [sortIndex, image] of images.entries()) {
     const retainedImage = retainedImages.find(
       ({relativePath}) => relativePath === image.relativePath,
     );
     if (retainedImage === undefined) {
-      await insertImageRow(transaction, {
+      addedImages.push({
         ...image,
         id: createUuid(),
         markerId,
@@ -105,6 +121,7 @@ export async function setMarkerImages(
       );
     }
   }
+  await insertImageRows(transaction, addedImages);
   await transaction.execute(
     'UPDATE markers SET image_count = ?, cover_image_path = ? WHERE id = ?',
     [images.length, images[0]?.relativePath ?? null, markerId],
@@ -112,15 +129,15 @@ export async function setMarkerImages(
   return deletedRows.map(row => row.relativePath);
 }
 
-function insertImageRow(
+export function insertImageRows(
   transaction: Transaction,
-  image: MarkerImage,
+  images: readonly MarkerImage[],
 ): Promise<void> {
-  return transaction.execute(
+  return insertRows(
+    transaction,
     `INSERT INTO marker_images (id, marker_id, relative_path, width, height,
-       size_bytes, sha256, sort_index, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
+       size_bytes, sha256, sort_index, created_at)`,
+    images.map(image => [
       image.id,
       image.markerId,
       image.relativePath,
@@ -130,6 +147,6 @@ function insertImageRow(
       image.sha256,
       image.sortIndex,
       image.createdAt,
-    ],
+    ]),
   );
 }

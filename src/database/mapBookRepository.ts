@@ -3,8 +3,15 @@ import {v4 as createUuid} from 'uuid';
 import {NotFoundError, assertWithinLimit} from '@/models/errors';
 import type {MapBook, MapBookSummary} from '@/models/mapBook';
 import type {MapBookFields} from '@/models/mapBookForm';
+import type {NewMapBook} from '@/models/notebookContents';
 
-import {type DatabaseReader, type Transaction, selectCount} from './database';
+import {
+  type DatabaseReader,
+  IN_JSON_ARRAY,
+  type Transaction,
+  insertRows,
+  selectCount,
+} from './database';
 
 const SELECT_MAP_BOOKS = `
   SELECT id, name, purpose, colour,
@@ -32,31 +39,76 @@ export async function findMapBook(
   return mapBook ?? null;
 }
 
-export async function insertMapBookRow(
+/** `timestamp` is the default of `createdAt` and `updatedAt`. */
+export async function insertMapBooks(
   transaction: Transaction,
-  {name, purpose, colour}: MapBookFields,
+  newMapBooks: readonly NewMapBook[],
   timestamp: string,
-): Promise<MapBook> {
-  const mapBookCount = await selectCount(
+): Promise<MapBook[]> {
+  const existingCount = await selectCount(
     transaction,
     'SELECT count(*) AS count FROM map_books',
   );
-  assertWithinLimit('mapBooks', mapBookCount + 1);
+  assertWithinLimit('mapBooks', {
+    existingCount,
+    addedCount: newMapBooks.length,
+  });
 
-  const id = createUuid();
-  await transaction.execute(
-    `INSERT INTO map_books (id, name, purpose, colour, created_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [id, name, purpose, colour, timestamp, timestamp],
+  const mapBooks = newMapBooks.map(mapBook =>
+    applyDefaults(mapBook, timestamp),
   );
-  return {
-    id,
-    name,
-    purpose,
-    colour,
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  };
+  await insertRows(
+    transaction,
+    'INSERT INTO map_books (id, name, purpose, colour, created_at, updated_at)',
+    mapBooks.map(({id, name, purpose, colour, createdAt, updatedAt}) => [
+      id,
+      name,
+      purpose,
+      colour,
+      createdAt,
+      updatedAt,
+    ]),
+  );
+  return mapBooks;
+}
+
+export async function insertMapBookRow(
+  transaction: Transaction,
+  fields: MapBookFields,
+  timestamp: string,
+): Promise<MapBook> {
+  const mapBook = applyDefaults(fields, timestamp);
+  await insertMapBooks(transaction, [mapBook], timestamp);
+  return mapBook;
+}
+
+/**
+ * `mapIds` has one entry for each marker to add. Rejects with NotFoundError or
+ * LimitExceededError unless every map exists and can hold its new markers.
+ */
+export async function assertMarkerCapacity(
+  reader: DatabaseReader,
+  mapIds: readonly string[],
+): Promise<void> {
+  const addedCounts = new Map<string, number>();
+  for (const mapId of mapIds) {
+    addedCounts.set(mapId, (addedCounts.get(mapId) ?? 0) + 1);
+  }
+  const mapBooks = await reader.selectRows<MapBookSummary>(
+    `${SELECT_MAP_BOOKS} WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify([...addedCounts.keys()])],
+  );
+  for (const [mapId, addedCount] of addedCounts) {
+    const mapBook = mapBooks.find(({id}) => id === mapId);
+    if (mapBook === undefined) {
+      throw new NotFoundError(`No MapBook has id ${mapId}`);
+    }
+    assertWithinLimit('markers', {
+      existingCount: mapBook.markerCount,
+      addedCount,
+      itemName: mapBook.name,
+    });
+  }
 }
 
 export async function updateMapBookRow(
@@ -93,4 +145,15 @@ export function deleteMapBookRow(
   mapId: string,
 ): Promise<void> {
   return transaction.execute('DELETE FROM map_books WHERE id = ?', [mapId]);
+}
+
+function applyDefaults(mapBook: NewMapBook, timestamp: string): MapBook {
+  return {
+    id: mapBook.id ?? createUuid(),
+    name: mapBook.name,
+    purpose: mapBook.purpose,
+    colour: mapBook.colour,
+    createdAt: mapBook.createdAt ?? timestamp,
+    updatedAt: mapBook.updatedAt ?? timestamp,
+  };
 }

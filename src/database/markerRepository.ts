@@ -1,32 +1,28 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {Coordinate} from '@/models/coordinate';
-import {NotFoundError, assertWithinLimit} from '@/models/errors';
+import {NotFoundError} from '@/models/errors';
 import type {Marker, MarkerWithImages} from '@/models/marker';
 import type {MarkerFields} from '@/models/markerForm';
-import type {SqlValue} from '@/services/DatabaseService';
 
-import {type DatabaseReader, type Transaction, selectCount} from './database';
-import {listMarkerImages, setMarkerImages} from './imageRepository';
+import {type DatabaseReader, IN_JSON_ARRAY, type Transaction} from './database';
+import {
+  listImagesOfMarkers,
+  listMarkerImages,
+  setMarkerImages,
+} from './imageRepository';
 import {setMapBookUpdatedAt} from './mapBookRepository';
+import {insertMarkers} from './markerInsertion';
+import {
+  FIELD_COLUMNS,
+  type MarkerRow,
+  SELECT_MARKERS,
+  attachImages,
+  getFieldValues,
+  parseMarkerRow,
+} from './markerRows';
+import {saveSearchTexts} from './searchRepository';
 import {setMarkerTags} from './tagRepository';
-
-/** `tags` is a JSON array of display names. */
-type MarkerRow = Omit<Marker, 'tags'> & {tags: string};
-
-const SELECT_MARKERS = `
-  SELECT id, map_id AS mapId, title, note, phone, website, latitude, longitude,
-    icon_id AS iconId, icon_colour AS iconColour,
-    image_count AS imageCount, cover_image_path AS coverImagePath,
-    created_at AS createdAt, updated_at AS updatedAt,
-    (SELECT json_group_array(display_name ORDER BY sort_index)
-      FROM marker_tags JOIN tags ON tags.name = tag_name
-      WHERE marker_id = markers.id) AS tags
-  FROM markers`;
-
-/** In the order of `getFieldValues`. */
-const FIELD_COLUMNS =
-  'title, note, phone, website, latitude, longitude, icon_id, icon_colour';
 
 /** Returns the markers of a map, newest first. */
 export async function listMarkers(
@@ -38,6 +34,34 @@ export async function listMarkers(
     [mapId],
   );
   return rows.map(parseMarkerRow);
+}
+
+/** Returns the markers of a map, oldest first. */
+export async function listMarkersWithImages(
+  transaction: Transaction,
+  mapId: string,
+): Promise<MarkerWithImages[]> {
+  const markers = (await listMarkers(transaction, mapId)).reverse();
+  const markerIds = markers.map(marker => marker.id);
+  return attachImages(
+    markers,
+    await listImagesOfMarkers(transaction, markerIds),
+  );
+}
+
+/** Returns those of the markers that exist, oldest first. */
+export async function findMarkersWithImages(
+  transaction: Transaction,
+  markerIds: readonly string[],
+): Promise<MarkerWithImages[]> {
+  const rows = await transaction.selectRows<MarkerRow>(
+    `${SELECT_MARKERS} WHERE id ${IN_JSON_ARRAY} ORDER BY created_at, rowid`,
+    [JSON.stringify(markerIds)],
+  );
+  return attachImages(
+    rows.map(parseMarkerRow),
+    await listImagesOfMarkers(transaction, markerIds),
+  );
 }
 
 export function listMarkerCoordinates(
@@ -70,22 +94,9 @@ export async function insertMarkerRows(
   timestamp: string,
 ): Promise<string> {
   await setMapBookUpdatedAt(transaction, mapId, timestamp);
-  const markerCount = await selectCount(
-    transaction,
-    'SELECT count(*) AS count FROM markers WHERE map_id = ?',
-    [mapId],
-  );
-  assertWithinLimit('markers', markerCount + 1);
-
-  const markerId = createUuid();
-  await transaction.execute(
-    `INSERT INTO markers (${FIELD_COLUMNS}, id, map_id, created_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [...getFieldValues(fields), markerId, mapId, timestamp, timestamp],
-  );
-  await setMarkerTags(transaction, markerId, fields.tags);
-  await setMarkerImages(transaction, markerId, fields.images, timestamp);
-  return markerId;
+  const id = createUuid();
+  await insertMarkers(transaction, [{...fields, id, mapId}], timestamp);
+  return id;
 }
 
 export async function updateMarkerRows(
@@ -104,6 +115,7 @@ export async function updateMarkerRows(
     throw new NotFoundError(`No Marker has id ${markerId}`);
   }
   await setMapBookUpdatedAt(transaction, row.mapId, timestamp);
+  await saveSearchTexts(transaction, [{...fields, id: markerId}]);
   await setMarkerTags(transaction, markerId, fields.tags);
   const removedImagePaths = await setMarkerImages(
     transaction,
@@ -129,21 +141,4 @@ export async function deleteMarkerRows(
   }
   await setMapBookUpdatedAt(transaction, row.mapId, timestamp);
   return row.mapId;
-}
-
-function getFieldValues(fields: MarkerFields): SqlValue[] {
-  return [
-    fields.title,
-    fields.note,
-    fields.phone,
-    fields.website,
-    fields.latitude,
-    fields.longitude,
-    fields.iconId,
-    fields.iconColour,
-  ];
-}
-
-function parseMarkerRow(row: MarkerRow): Marker {
-  return {...row, tags: JSON.parse(row.tags)};
 }

@@ -7,7 +7,9 @@ export async function getPreferences(
   reader: DatabaseReader,
 ): Promise<Preferences> {
   const [preferences] = await reader.selectRows<Preferences>(
-    'SELECT units, last_map_id AS lastMapId FROM preferences',
+    `SELECT units, marker_sort AS markerSort, map_type AS mapType,
+       last_map_id AS lastMapId
+     FROM preferences`,
   );
   if (preferences === undefined) {
     throw new NotFoundError('The preferences table has no row');
@@ -19,11 +21,15 @@ export async function updatePreferencesRow(
   transaction: Transaction,
   changes: Partial<Preferences>,
 ): Promise<void> {
-  const preferences = {...(await getPreferences(transaction)), ...changes};
+  const {units, markerSort, mapType, lastMapId} = {
+    ...(await getPreferences(transaction)),
+    ...changes,
+  };
   // The subquery yields NULL for a map that was deleted before this write.
   await transaction.execute(
     `UPDATE preferences
-     SET units = ?, last_map_id = (SELECT id FROM map_books WHERE id = ?)`,
-    [preferences.units, preferences.lastMapId],
+     SET units = ?, marker_sort = ?, map_type = ?,
+       last_map_id = (SELECT id FROM map_books WHERE id = ?)`,
+    [units, markerSort, mapType, lastMapId],
   );
 }

@@ -1,6 +1,8 @@
+import {normalizeSearchText} from '@/models/search';
 import {type Tag, getTagName} from '@/models/tag';
+import type {SqlValue} from '@/services/DatabaseService';
 
-import type {DatabaseReader, Transaction} from './database';
+import {type DatabaseReader, type Transaction, insertRows} from './database';
 
 /** Returns the tags of all maps, most used first. */
 export function listTags(reader: DatabaseReader): Promise<Tag[]> {
@@ -13,9 +15,31 @@ export function listTags(reader: DatabaseReader): Promise<Tag[]> {
 }
 
 /**
- * Replaces a marker's tags. A tag that another marker uses keeps its stored
- * spelling; any other takes the spelling in `displayNames`.
+ * Stores the tags of markers that have none. A tag that is already in use
+ * keeps its stored spelling; any other takes its first spelling in `markers`.
  */
+export async function insertMarkerTags(
+  transaction: Transaction,
+  markers: readonly {id: string; tags: readonly string[]}[],
+): Promise<void> {
+  const namesByDisplayName = new Map<string, string>();
+  const markerTagRows: SqlValue[][] = [];
+  for (const {id, tags} of markers) {
+    tags.forEach((displayName, sortIndex) => {
+      const name =
+        namesByDisplayName.get(displayName) ?? getTagName(displayName);
+      namesByDisplayName.set(displayName, name);
+      markerTagRows.push([id, name, sortIndex]);
+    });
+  }
+  await insertMissingTags(transaction, [...namesByDisplayName.keys()]);
+  await insertRows(
+    transaction,
+    'INSERT OR IGNORE INTO marker_tags (marker_id, tag_name, sort_index)',
+    markerTagRows,
+  );
+}
+
 export async function setMarkerTags(
   transaction: Transaction,
   markerId: string,
@@ -24,17 +48,21 @@ export async function setMarkerTags(
   await transaction.execute('DELETE FROM marker_tags WHERE marker_id = ?', [
     markerId,
   ]);
-  for (const [sortIndex, displayName] of displayNames.entries()) {
-    const tagName = getTagName(displayName);
-    await transaction.execute(
-      `INSERT INTO tags (name, display_name)
-       VALUES (?, ?) ON CONFLICT DO NOTHING`,
-      [tagName, displayName],
-    );
-    await transaction.execute(
-      `INSERT INTO marker_tags (marker_id, tag_name, sort_index)
-       VALUES (?, ?, ?) ON CONFLICT DO NOTHING`,
-      [markerId, tagName, sortIndex],
-    );
-  }
+  await insertMarkerTags(transaction, [{id: markerId, tags: displayNames}]);
+}
+
+/** The caller must give each tag to a marker, or it would stay with no uses. */
+export function insertMissingTags(
+  transaction: Transaction,
+  displayNames: readonly string[],
+): Promise<void> {
+  return insertRows(
+    transaction,
+    'INSERT OR IGNORE INTO tags (name, display_name, search_name)',
+    displayNames.map(displayName => [
+      getTagName(displayName),
+      displayName,
+      normalizeSearchText(displayName),
+    ]),
+  );
 }

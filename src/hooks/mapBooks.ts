@@ -67,7 +67,7 @@ export function useCreateMapBook(): UseMutationResult<
   const invalidateQueries = useInvalidateQueries();
   return useMutation({
     mutationFn: fields => createMapBook(notebook, fields),
-    onSuccess: () => invalidateQueries([queryKeys.mapBooks]),
+    onSuccess: () => invalidateQueries([queryKeys.aggregates]),
   });
 }
 
@@ -81,7 +81,7 @@ export function useUpdateMapBook(): UseMutationResult<
   return useMutation({
     mutationFn: ({mapId, fields}) => updateMapBook(notebook, mapId, fields),
     onSuccess: (_result, {mapId}) =>
-      invalidateQueries([queryKeys.mapBooks, queryKeys.mapBook(mapId)]),
+      invalidateQueries([queryKeys.aggregates, queryKeys.mapBook(mapId)]),
   });
 }
 
@@ -92,10 +92,9 @@ export function useDeleteMapBook(): UseMutationResult<void, Error, string> {
     mutationFn: mapId => deleteMapBook(notebook, mapId),
     onSuccess: (_result, mapId) =>
       invalidateQueries([
-        queryKeys.mapBooks,
+        queryKeys.aggregates,
         queryKeys.mapBook(mapId),
         queryKeys.markerDetails,
-        queryKeys.tags,
         queryKeys.preferences,
       ]),
   });

@@ -101,7 +101,6 @@ function getAffectedQueryKeys(mapId: string, markerId: string): QueryKey[] {
   return [
     queryKeys.marker(markerId),
     queryKeys.mapBook(mapId),
-    queryKeys.mapBooks,
-    queryKeys.tags,
+    queryKeys.aggregates,
   ];
 }

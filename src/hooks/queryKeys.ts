@@ -1,8 +1,22 @@
+const NOTEBOOK = ['database', 'notebook'];
+const AGGREGATES = [...NOTEBOOK, 'aggregates'];
+
 /** Invalidating a key also invalidates every key that starts with it. */
 export const queryKeys = {
   database: ['database'],
-  mapBooks: ['database', 'mapBooks'],
-  mapBook: (mapId: string): string[] => ['database', 'mapBook', mapId],
+  notebook: NOTEBOOK,
+  /** Queries over all maps, which any write to a map or marker can change. */
+  aggregates: AGGREGATES,
+  mapBooks: [...AGGREGATES, 'mapBooks'],
+  tags: [...AGGREGATES, 'tags'],
+  notebookCounts: [...AGGREGATES, 'counts'],
+  recentlyDeleted: [...AGGREGATES, 'recentlyDeleted'],
+  search: (searchText: string): string[] => [
+    ...AGGREGATES,
+    'search',
+    searchText,
+  ],
+  mapBook: (mapId: string): string[] => [...NOTEBOOK, 'mapBook', mapId],
   markers: (mapId: string): string[] => [
     ...queryKeys.mapBook(mapId),
     'markers',
@@ -15,12 +29,12 @@ export const queryKeys = {
     ...queryKeys.mapBook(mapId),
     'imageCount',
   ],
-  markerDetails: ['database', 'marker'],
+  markerDetails: [...NOTEBOOK, 'marker'],
   marker: (markerId: string): string[] => [
     ...queryKeys.markerDetails,
     markerId,
   ],
-  tags: ['database', 'tags'],
+  markerDraft: [...NOTEBOOK, 'markerDraft'],
   preferences: ['database', 'preferences'],
   session: ['database', 'session'],
   entitlement: ['database', 'session', 'entitlement'],

@@ -31,6 +31,13 @@ export const CREATE_NOTEBOOK = [
   `CREATE INDEX markers_by_map
     ON markers (map_id, created_at, latitude, longitude)`,
 
+  // Results of normalizeSearchText, apart so that a search scans no other column.
+  `CREATE TABLE marker_search_texts (
+    marker_id TEXT PRIMARY KEY REFERENCES markers (id) ON DELETE CASCADE,
+    search_title TEXT NOT NULL,
+    search_note TEXT NOT NULL
+  ) STRICT`,
+
   `CREATE TABLE marker_images (
     id TEXT PRIMARY KEY,
     marker_id TEXT NOT NULL REFERENCES markers (id) ON DELETE CASCADE,
@@ -48,7 +55,8 @@ export const CREATE_NOTEBOOK = [
 
   `CREATE TABLE tags (
     name TEXT PRIMARY KEY,
-    display_name TEXT NOT NULL
+    display_name TEXT NOT NULL,
+    search_name TEXT NOT NULL
   ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE marker_tags (
@@ -70,6 +78,10 @@ export const CREATE_NOTEBOOK = [
   `CREATE TABLE preferences (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     units TEXT NOT NULL CHECK (units IN ('km', 'mi')),
+    marker_sort TEXT NOT NULL DEFAULT 'newest'
+      CHECK (marker_sort IN ('newest', 'name', 'distance')),
+    map_type TEXT NOT NULL DEFAULT 'standard'
+      CHECK (map_type IN ('standard', 'satellite', 'terrain')),
     last_map_id TEXT REFERENCES map_books (id) ON DELETE SET NULL
   ) STRICT`,
 

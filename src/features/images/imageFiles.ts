@@ -1,5 +1,6 @@
-import {StorageFullError} from '@/models/errors';
+import {InsufficientSpaceError} from '@/models/errors';
 import type {ImageSize} from '@/models/markerImage';
+import type {FileService} from '@/services/FileService';
 import type {ResizeOptions} from '@/services/ImageResizerService';
 import type {Services} from '@/services/Services';
 
@@ -7,6 +8,18 @@ export type ImageServices = Pick<Services, 'files' | 'imageResizer'>;
 
 /** Far more than one image needs, because Android counts reserved blocks as free. */
 const MIN_FREE_SPACE_BYTES = 20 * 1024 * 1024;
+
+/** Rejects with InsufficientSpaceError unless the minimum stays free after writing `sizeBytes`. */
+export async function assertFreeSpace(
+  files: FileService,
+  sizeBytes = 0,
+): Promise<void> {
+  const requiredBytes = sizeBytes + MIN_FREE_SPACE_BYTES;
+  const freeSpaceBytes = await files.getFreeSpaceBytes();
+  if (freeSpaceBytes < requiredBytes) {
+    throw new InsufficientSpaceError(requiredBytes, freeSpaceBytes);
+  }
+}
 
 /** Writes a resized JPEG of `sourcePath` to `destinationPath`, which must not exist. */
 export async function writeResizedImage(
@@ -16,12 +29,7 @@ export async function writeResizedImage(
   options: ResizeOptions,
 ): Promise<ImageSize> {
   // The iOS resizer raises an uncaught native exception when its write fails.
-  const freeSpaceBytes = await files.getFreeSpaceBytes();
-  if (freeSpaceBytes < MIN_FREE_SPACE_BYTES) {
-    throw new StorageFullError(
-      `freeSpaceBytes is ${freeSpaceBytes}; minimum is ${MIN_FREE_SPACE_BYTES}`,
-    );
-  }
+  await assertFreeSpace(files);
 
   const {path, width, height} = await imageResizer.resizeToJpeg(
     sourcePath,
@@ -37,6 +45,6 @@ export async function writeResizedImage(
   return {width, height};
 }
 
-function getParentDirectory(path: string): string {
+export function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }

@@ -5,41 +5,35 @@ import {
   filterUnreferencedPaths,
   findImageSize,
 } from '@/database/imageRepository';
-import {NotFoundError, translateStorageError} from '@/models/errors';
-import type {ImageFile, ImageSize} from '@/models/markerImage';
+import {NotFoundError} from '@/models/errors';
+import type {ImageSize} from '@/models/markerImage';
 
-import {type ImageServices, writeResizedImage} from './imageFiles';
-import {
-  createRelativePath,
-  getImagePath,
-  getThumbnailPath,
-  listStoredPaths,
-} from './imagePaths';
+import {type ImageDraft, createImageDrafts} from './imageDraft';
+import {type ImageServices, assertFreeSpace} from './imageFiles';
+import {getImagePath, getThumbnailPath, listStoredPaths} from './imagePaths';
 import {type ThumbnailCache, createThumbnailCache} from './thumbnailCache';
 
-const IMAGE_RESIZE_OPTIONS = {maxEdgePixels: 2048, quality: 0.8};
-
-/** Holds the references to new files until a row refers to them. */
-export interface ImageDraft {
-  /** Stores a resized copy of `sourcePath`. */
-  importImage(sourcePath: string): Promise<ImageFile>;
-  /**
-   * Cancels queued imports and removes the files that no row refers to. A
-   * transaction that is already queued completes before that check.
-   */
-  release(): Promise<void>;
-}
+export type {ImageDraft};
 
 export interface ImageStore extends ThumbnailCache {
   createDraft(): ImageDraft;
   /** Rejects with NotFoundError if the file is missing. */
   getImageUri(relativePath: string): Promise<string>;
+  /** Rejects with InsufficientSpaceError unless `sizeBytes` more can be stored. */
+  assertFreeSpace(sizeBytes: number): Promise<void>;
   /**
    * Deletes each of `candidatePaths` (by default, every stored file) that no
    * row or draft refers to, and its thumbnail. It never rejects, because the
    * next launch repeats a failed removal.
    */
   removeUnreferencedFiles(candidatePaths?: readonly string[]): Promise<void>;
+  /**
+   * Keeps the file of every row that `callback` reads until it settles. A
+   * removal requested meanwhile resolves at once and takes effect afterwards.
+   */
+  runWithRemovalDeferred<Result>(
+    callback: () => Promise<Result>,
+  ): Promise<Result>;
   /** Waits for queued removals and ignores later ones, so the database can close. */
   close(): Promise<void>;
 }
@@ -49,39 +43,14 @@ export function createImageStore(
   database: Database,
 ): ImageStore {
   const {files} = services;
-  // Decoding a camera image takes up to 200 MB, so imports run one at a time.
-  const enqueueImport = pLimit(1);
+  const {createDraft, findDraftImage} = createImageDrafts(
+    services,
+    removeUnreferencedFiles,
+  );
   const enqueueRemoval = pLimit(1);
-  /** The imports of unreleased drafts, by `relativePath`. */
-  const draftImports = new Map<string, Promise<ImageFile>>();
+  const deferredPathLists: string[][] = [];
+  let deferralCount = 0;
   let isClosed = false;
-
-  function createDraft(): ImageDraft {
-    const relativePaths: string[] = [];
-    let isReleased = false;
-    return {
-      importImage(sourcePath) {
-        const relativePath = createRelativePath();
-        const imageImport = enqueueImport(() => {
-          if (isReleased) {
-            throw new Error(`ImageDraft is released; skipped ${sourcePath}`);
-          }
-          return storeImage(services, sourcePath, relativePath);
-        });
-        relativePaths.push(relativePath);
-        draftImports.set(relativePath, imageImport);
-        return imageImport;
-      },
-      async release() {
-        isReleased = true;
-        await Promise.allSettled(
-          relativePaths.map(path => draftImports.get(path)),
-        );
-        relativePaths.forEach(path => draftImports.delete(path));
-        await removeUnreferencedFiles(relativePaths);
-      },
-    };
-  }
 
   async function removeUnreferencedFiles(
     candidatePaths?: readonly string[],
@@ -93,11 +62,18 @@ export function createImageStore(
       const paths = candidatePaths ?? (await listStoredPaths(files));
       // A reference passes from a draft to a row and never back, so checking
       // drafts before rows cannot miss a file that is saved in between.
-      const nonDraftPaths = paths.filter(path => !draftImports.has(path));
+      const nonDraftPaths = paths.filter(
+        path => findDraftImage(path) === undefined,
+      );
       const unreferencedPaths = await filterUnreferencedPaths(
         database,
         nonDraftPaths,
       );
+      // A deferral that starts after this check cannot read a row for these paths.
+      if (deferralCount > 0) {
+        deferredPathLists.push(unreferencedPaths);
+        return;
+      }
       for (const path of unreferencedPaths) {
         await deleteImage(path).catch(logRemovalFailure);
       }
@@ -110,7 +86,7 @@ export function createImageStore(
   }
 
   async function getImageSize(relativePath: string): Promise<ImageSize> {
-    const size = await (draftImports.get(relativePath) ??
+    const size = await (findDraftImage(relativePath) ??
       findImageSize(database, relativePath));
     if (size === null) {
       throw new NotFoundError(`No row or draft refers to ${relativePath}`);
@@ -122,6 +98,7 @@ export function createImageStore(
     ...createThumbnailCache(services, getImageSize),
     createDraft,
     removeUnreferencedFiles,
+    assertFreeSpace: sizeBytes => assertFreeSpace(files, sizeBytes),
     async getImageUri(relativePath) {
       const imagePath = getImagePath(files, relativePath);
       if (!(await files.pathExists(imagePath))) {
@@ -129,36 +106,20 @@ export function createImageStore(
       }
       return files.getFileUri(imagePath);
     },
+    async runWithRemovalDeferred(callback) {
+      deferralCount += 1;
+      try {
+        return await callback();
+      } finally {
+        deferralCount -= 1;
+        removeUnreferencedFiles(deferredPathLists.splice(0).flat());
+      }
+    },
     close() {
       isClosed = true;
       return enqueueRemoval(() => undefined);
     },
   };
-}
-
-async function storeImage(
-  services: ImageServices,
-  sourcePath: string,
-  relativePath: string,
-): Promise<ImageFile> {
-  const {files} = services;
-  const imagePath = getImagePath(files, relativePath);
-  try {
-    const size = await writeResizedImage(
-      services,
-      sourcePath,
-      imagePath,
-      IMAGE_RESIZE_OPTIONS,
-    );
-    return {
-      ...size,
-      relativePath,
-      sizeBytes: await files.getFileSize(imagePath),
-      sha256: await files.computeSha256(imagePath),
-    };
-  } catch (error) {
-    throw translateStorageError(error);
-  }
 }
 
 function logRemovalFailure(error: unknown): void {

@@ -1,0 +1,76 @@
+import type {MapBookSummary} from '@/models/mapBook';
+import type {MarkerWithImages} from '@/models/marker';
+import type {NotebookContents, NotebookCounts} from '@/models/notebookContents';
+import type {Tag} from '@/models/tag';
+
+import {
+  type Database,
+  type DatabaseReader,
+  type Transaction,
+  selectCount,
+} from './database';
+import {listMapBooks} from './mapBookRepository';
+import {listMarkersWithImages} from './markerRepository';
+import {listTags} from './tagRepository';
+
+/** Maps and markers are oldest first, as in NotebookContents. */
+export interface NotebookSnapshot {
+  mapBooks: MapBookSummary[];
+  tags: Tag[];
+  listMarkers(mapId: string): Promise<MarkerWithImages[]>;
+}
+
+/**
+ * Lets `callback` read one state of the notebook a map at a time, so that it
+ * need not hold every note in memory. Other database calls wait until it
+ * settles, so it must not await the Database or the network.
+ */
+export function readNotebookSnapshot<Result>(
+  database: Database,
+  callback: (snapshot: NotebookSnapshot) => Promise<Result>,
+): Promise<Result> {
+  return database.runTransaction(async transaction =>
+    callback({
+      mapBooks: (await listMapBooks(transaction)).reverse(),
+      tags: await listTags(transaction),
+      listMarkers: mapId => listMarkersWithImages(transaction, mapId),
+    }),
+  );
+}
+
+/** Loads a whole snapshot, whose notes can take 100 MB. */
+export function loadNotebookContents(
+  database: Database,
+): Promise<NotebookContents> {
+  return readNotebookSnapshot(
+    database,
+    async ({mapBooks, tags, listMarkers}) => {
+      const markers: MarkerWithImages[] = [];
+      for (const {id} of mapBooks) {
+        markers.push(...(await listMarkers(id)));
+      }
+      return {mapBooks, markers, tags};
+    },
+  );
+}
+
+export async function getNotebookCounts(
+  reader: DatabaseReader,
+): Promise<NotebookCounts> {
+  // The reads are queued at once, so no transaction runs between them.
+  const [mapCount, markerCount, imageCount] = await Promise.all([
+    selectCount(reader, 'SELECT count(*) AS count FROM map_books'),
+    selectCount(reader, 'SELECT count(*) AS count FROM markers'),
+    selectCount(reader, 'SELECT count(*) AS count FROM marker_images'),
+  ]);
+  return {mapCount, markerCount, imageCount};
+}
+
+/** Includes Recently deleted. Markers, tags, images and the draft go by cascade. */
+export async function deleteNotebookRows(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.execute('DELETE FROM map_books');
+  await transaction.execute('DELETE FROM deleted_markers');
+  await transaction.execute('DELETE FROM deleted_map_books');
+}
