@@ -10,3 +10,7 @@ export function convertUriToPath(uri: string): string {
   }
   return decodeURIComponent(uri.slice(FILE_SCHEME.length));
 }
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
