@@ -46,17 +46,6 @@ export function countMapBookImages(
   ]);
 }
 
-export async function listMapBookImagePaths(
-  reader: DatabaseReader,
-  mapId: string,
-): Promise<string[]> {
-  const rows = await reader.selectRows<{relativePath: string}>(
-    `SELECT relative_path AS relativePath ${FROM_IMAGES_OF_MAP}`,
-    [mapId],
-  );
-  return rows.map(row => row.relativePath);
-}
-
 export async function findImageSize(
   reader: DatabaseReader,
   relativePath: string,

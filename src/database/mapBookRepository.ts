@@ -139,12 +139,17 @@ export async function setMapBookUpdatedAt(
   }
 }
 
-/** Cascades to the map's markers, and to their tag and image rows. */
-export function deleteMapBookRow(
+/** Sets `updatedAt` of each map that holds one of the markers. */
+export function setParentMapsUpdatedAt(
   transaction: Transaction,
-  mapId: string,
+  markerIds: readonly string[],
+  timestamp: string,
 ): Promise<void> {
-  return transaction.execute('DELETE FROM map_books WHERE id = ?', [mapId]);
+  return transaction.execute(
+    `UPDATE map_books SET updated_at = ?
+     WHERE id IN (SELECT map_id FROM markers WHERE id ${IN_JSON_ARRAY})`,
+    [timestamp, JSON.stringify(markerIds)],
+  );
 }
 
 function applyDefaults(mapBook: NewMapBook, timestamp: string): MapBook {

@@ -125,20 +125,3 @@ export async function updateMarkerRows(
   );
   return {mapId: row.mapId, removedImagePaths};
 }
-
-/** Resolves with the id of the marker's map, or null if the marker does not exist. */
-export async function deleteMarkerRows(
-  transaction: Transaction,
-  markerId: string,
-  timestamp: string,
-): Promise<string | null> {
-  const [row] = await transaction.selectRows<{mapId: string}>(
-    'DELETE FROM markers WHERE id = ? RETURNING map_id AS mapId',
-    [markerId],
-  );
-  if (row === undefined) {
-    return null;
-  }
-  await setMapBookUpdatedAt(transaction, row.mapId, timestamp);
-  return row.mapId;
-}

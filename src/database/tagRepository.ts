@@ -1,3 +1,4 @@
+import {NotFoundError} from '@/models/errors';
 import {normalizeSearchText} from '@/models/search';
 import {type Tag, getTagName} from '@/models/tag';
 import type {SqlValue} from '@/services/DatabaseService';
@@ -64,5 +65,37 @@ export function insertMissingTags(
       displayName,
       normalizeSearchText(displayName),
     ]),
+  );
+}
+
+/** Renames a tag on every marker, and merges it if `displayName` is in use. */
+export async function renameTagRows(
+  transaction: Transaction,
+  tagName: string,
+  displayName: string,
+): Promise<void> {
+  const [tag] = await transaction.selectRows(
+    'SELECT 1 FROM tags WHERE name = ?',
+    [tagName],
+  );
+  if (tag === undefined) {
+    throw new NotFoundError(`No Tag has name ${tagName}`);
+  }
+  const newTagName = getTagName(displayName);
+  if (newTagName !== tagName) {
+    await insertMissingTags(transaction, [displayName]);
+    // IGNORE skips the markers that have both tags.
+    await transaction.execute(
+      'UPDATE OR IGNORE marker_tags SET tag_name = ? WHERE tag_name = ?',
+      [newTagName, tagName],
+    );
+    await transaction.execute('DELETE FROM marker_tags WHERE tag_name = ?', [
+      tagName,
+    ]);
+    await transaction.execute('DELETE FROM tags WHERE name = ?', [tagName]);
+  }
+  await transaction.execute(
+    'UPDATE tags SET display_name = ?, search_name = ? WHERE name = ?',
+    [displayName, normalizeSearchText(displayName), newTagName],
   );
 }

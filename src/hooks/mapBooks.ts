@@ -18,6 +18,7 @@ import type {MapBook, MapBookSummary} from '@/models/mapBook';
 import type {MapBookFields} from '@/models/mapBookForm';
 
 import {useDatabase, useNotebook} from './DatabaseProvider';
+import {type NotebookMutation, useNotebookMutation} from './notebook';
 import {queryKeys} from './queryKeys';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
@@ -85,17 +86,6 @@ export function useUpdateMapBook(): UseMutationResult<
   });
 }
 
-export function useDeleteMapBook(): UseMutationResult<void, Error, string> {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: mapId => deleteMapBook(notebook, mapId),
-    onSuccess: (_result, mapId) =>
-      invalidateQueries([
-        queryKeys.aggregates,
-        queryKeys.mapBook(mapId),
-        queryKeys.markerDetails,
-        queryKeys.preferences,
-      ]),
-  });
+export function useDeleteMapBook(): NotebookMutation<string> {
+  return useNotebookMutation(deleteMapBook);
 }

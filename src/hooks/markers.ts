@@ -18,6 +18,7 @@ import type {MarkerFields} from '@/models/markerForm';
 import type {Tag} from '@/models/tag';
 
 import {useDatabase, useNotebook} from './DatabaseProvider';
+import {type NotebookMutation, useNotebookMutation} from './notebook';
 import {queryKeys} from './queryKeys';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
@@ -80,21 +81,8 @@ export function useUpdateMarker(): UseMutationResult<
   });
 }
 
-export function useDeleteMarker(): UseMutationResult<
-  string | null,
-  Error,
-  string
-> {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: markerId => deleteMarker(notebook, markerId),
-    onSuccess: (mapId, markerId) => {
-      if (mapId !== null) {
-        invalidateQueries(getAffectedQueryKeys(mapId, markerId));
-      }
-    },
-  });
+export function useDeleteMarker(): NotebookMutation<string> {
+  return useNotebookMutation(deleteMarker);
 }
 
 function getAffectedQueryKeys(mapId: string, markerId: string): QueryKey[] {
@@ -102,5 +90,6 @@ function getAffectedQueryKeys(mapId: string, markerId: string): QueryKey[] {
     queryKeys.marker(markerId),
     queryKeys.mapBook(mapId),
     queryKeys.aggregates,
+    queryKeys.markerDraft,
   ];
 }

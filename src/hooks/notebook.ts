@@ -1,11 +1,27 @@
-import {type UseQueryResult, useQuery} from '@tanstack/react-query';
+import {
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 
 import {getNotebookCounts} from '@/database/notebookRepository';
+import type {Notebook} from '@/features/notebook/notebook';
 import type {NotebookCounts} from '@/models/notebookContents';
 
-import {useDatabase} from './DatabaseProvider';
+import {useDatabase, useNotebook} from './DatabaseProvider';
 import {queryKeys} from './queryKeys';
 import {useInvalidateQueries} from './useInvalidateQueries';
+
+/** Includes the preferences, because deleting a map can clear `lastMapId`. */
+const NOTEBOOK_QUERY_KEYS = [queryKeys.notebook, queryKeys.preferences];
+
+export type NotebookMutation<Variables> = UseMutationResult<
+  void,
+  Error,
+  Variables
+>;
 
 export function useNotebookCounts(): UseQueryResult<NotebookCounts> {
   const database = useDatabase();
@@ -18,6 +34,18 @@ export function useNotebookCounts(): UseQueryResult<NotebookCounts> {
 /** Returns the function to call after a write that can affect any map. */
 export function useRefreshNotebook(): () => void {
   const invalidateQueries = useInvalidateQueries();
-  // Deleting a map can clear `lastMapId`.
-  return () => invalidateQueries([queryKeys.notebook, queryKeys.preferences]);
+  return () => invalidateQueries(NOTEBOOK_QUERY_KEYS);
+}
+
+/** Runs `write`, and then refreshes `affectedKeys`: by default, every notebook query. */
+export function useNotebookMutation<Variables>(
+  write: (notebook: Notebook, variables: Variables) => Promise<void>,
+  affectedKeys: QueryKey[] = NOTEBOOK_QUERY_KEYS,
+): NotebookMutation<Variables> {
+  const notebook = useNotebook();
+  const invalidateQueries = useInvalidateQueries();
+  return useMutation({
+    mutationFn: variables => write(notebook, variables),
+    onSuccess: () => invalidateQueries(affectedKeys),
+  });
 }

@@ -1,3 +1,4 @@
+import type {MapBookSummary} from './mapBook';
 import type {Marker} from './marker';
 import {getTagName} from './tag';
 import {removeInvisibleCharacters} from './text';
@@ -6,6 +7,22 @@ export interface MarkerFilter {
   searchText: string;
   /** `Tag.name` keys. A marker must have all of them. */
   tagNames: string[];
+}
+
+export const MAX_SEARCH_RESULTS = 50;
+
+export interface MarkerSearchResult extends Marker {
+  mapName: string;
+}
+
+export interface SearchResults {
+  /** The text that these results match. */
+  searchText: string;
+  mapBooks: MapBookSummary[];
+  /** At most MAX_SEARCH_RESULTS. */
+  markers: MarkerSearchResult[];
+  /** The number of matching markers, including those beyond `markers`. */
+  markerCount: number;
 }
 
 /** Lower-case letters and punctuation that Unicode does not decompose. */

@@ -1,9 +1,5 @@
-import {listMapBookImagePaths} from '@/database/imageRepository';
-import {
-  deleteMapBookRow,
-  insertMapBookRow,
-  updateMapBookRow,
-} from '@/database/mapBookRepository';
+import {deleteMapBookRows} from '@/database/deletionRepository';
+import {insertMapBookRow, updateMapBookRow} from '@/database/mapBookRepository';
 import type {MapBook} from '@/models/mapBook';
 import type {MapBookFields} from '@/models/mapBookForm';
 
@@ -28,16 +24,12 @@ export function updateMapBook(
   );
 }
 
-/** Resolves at the commit. The image files, up to 10,000, are removed in the background. */
-export async function deleteMapBook(
+/** Moves a map and its markers to Recently deleted, which keeps their image files. */
+export function deleteMapBook(
   notebook: Notebook,
   mapId: string,
 ): Promise<void> {
-  const {database, imageStore} = notebook;
-  const removedImagePaths = await database.runTransaction(async transaction => {
-    const imagePaths = await listMapBookImagePaths(transaction, mapId);
-    await deleteMapBookRow(transaction, mapId);
-    return imagePaths;
-  });
-  imageStore.removeUnreferencedFiles(removedImagePaths);
+  return notebook.database.runTransaction(transaction =>
+    deleteMapBookRows(transaction, mapId, notebook.getTimestamp()),
+  );
 }

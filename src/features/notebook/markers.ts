@@ -1,52 +1,70 @@
-import {listMarkerImages} from '@/database/imageRepository';
-import {
-  deleteMarkerRows,
-  insertMarkerRows,
-  updateMarkerRows,
-} from '@/database/markerRepository';
+import {deleteMarkerRows} from '@/database/deletionRepository';
+import {deleteDraftOfTarget} from '@/database/markerDraftRepository';
+import {insertMarkerRows, updateMarkerRows} from '@/database/markerRepository';
 import type {MarkerFields} from '@/models/markerForm';
 
 import type {Notebook} from './notebook';
 
-/** Resolves with the marker's id. `fields.images` come from an unreleased ImageDraft. */
-export function createMarker(
-  notebook: Notebook,
+// A save deletes its MarkerDraft in the same transaction, so that a crash
+// cannot leave a draft of a saved marker. Files are removed in the background.
+
+/** Resolves with the marker's id. `fields.images` come from a draft. */
+export async function createMarker(
+  {database, imageStore, getTimestamp}: Notebook,
   mapId: string,
   fields: MarkerFields,
 ): Promise<string> {
-  return notebook.database.runTransaction(transaction =>
-    insertMarkerRows(transaction, mapId, fields, notebook.getTimestamp()),
+  const {markerId, draftImagePaths} = await database.runTransaction(
+    async transaction => ({
+      markerId: await insertMarkerRows(
+        transaction,
+        mapId,
+        fields,
+        getTimestamp(),
+      ),
+      draftImagePaths: await deleteDraftOfTarget(transaction, {mapId}),
+    }),
   );
+  imageStore.removeUnreferencedFiles(draftImagePaths);
+  return markerId;
 }
 
-/** Resolves with the id of the marker's map. Image files are removed in the background. */
+/** Resolves with the id of the marker's map. */
 export async function updateMarker(
-  notebook: Notebook,
+  {database, imageStore, getTimestamp}: Notebook,
   markerId: string,
   fields: MarkerFields,
 ): Promise<string> {
-  const {mapId, removedImagePaths} = await notebook.database.runTransaction(
-    transaction =>
-      updateMarkerRows(transaction, markerId, fields, notebook.getTimestamp()),
-  );
-  notebook.imageStore.removeUnreferencedFiles(removedImagePaths);
+  const {mapId, removedImagePaths, draftImagePaths} =
+    await database.runTransaction(async transaction => ({
+      ...(await updateMarkerRows(
+        transaction,
+        markerId,
+        fields,
+        getTimestamp(),
+      )),
+      draftImagePaths: await deleteDraftOfTarget(transaction, {markerId}),
+    }));
+  imageStore.removeUnreferencedFiles([
+    ...removedImagePaths,
+    ...draftImagePaths,
+  ]);
   return mapId;
 }
 
-/**
- * Resolves with the id of the marker's map, or null if the marker was already
- * deleted. Image files are removed in the background.
- */
-export async function deleteMarker(
+/** Moves markers to Recently deleted, which keeps their image files. */
+export function deleteMarkers(
+  {database, getTimestamp}: Notebook,
+  markerIds: readonly string[],
+): Promise<void> {
+  return database.runTransaction(transaction =>
+    deleteMarkerRows(transaction, markerIds, getTimestamp()),
+  );
+}
+
+export function deleteMarker(
   notebook: Notebook,
   markerId: string,
-): Promise<string | null> {
-  const {database, imageStore} = notebook;
-  const timestamp = notebook.getTimestamp();
-  const {images, mapId} = await database.runTransaction(async transaction => ({
-    images: await listMarkerImages(transaction, markerId),
-    mapId: await deleteMarkerRows(transaction, markerId, timestamp),
-  }));
-  imageStore.removeUnreferencedFiles(images.map(image => image.relativePath));
-  return mapId;
+): Promise<void> {
+  return deleteMarkers(notebook, [markerId]);
 }

@@ -1,0 +1,38 @@
+import {
+  type IconUpdate,
+  type MarkerTransfer,
+  type TagAddition,
+  type TagRemoval,
+  addTag,
+  copyMarkers,
+  moveMarkers,
+  removeTag,
+  setMarkerIcons,
+} from '@/features/notebook/markerSelection';
+import {deleteMarkers} from '@/features/notebook/markers';
+
+import {type NotebookMutation, useNotebookMutation} from './notebook';
+
+export function useMoveMarkers(): NotebookMutation<MarkerTransfer> {
+  return useNotebookMutation(moveMarkers);
+}
+
+export function useCopyMarkers(): NotebookMutation<MarkerTransfer> {
+  return useNotebookMutation(copyMarkers);
+}
+
+export function useAddTag(): NotebookMutation<TagAddition> {
+  return useNotebookMutation(addTag);
+}
+
+export function useRemoveTag(): NotebookMutation<TagRemoval> {
+  return useNotebookMutation(removeTag);
+}
+
+export function useSetMarkerIcons(): NotebookMutation<IconUpdate> {
+  return useNotebookMutation(setMarkerIcons);
+}
+
+export function useDeleteMarkers(): NotebookMutation<readonly string[]> {
+  return useNotebookMutation(deleteMarkers);
+}
