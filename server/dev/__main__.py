@@ -6,10 +6,13 @@ import signal
 import sys
 import time
 from contextlib import ExitStack
+from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Event
 
+from dev.app import create_development_app
 from dev.databases import create_temporary_database, prepare_database
+from dev.logins import reset_test_logins
 from dev.processes import POLL_INTERVAL_SECONDS, run_process
 from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
@@ -22,7 +25,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--temporary-database",
         action="store_true",
-        help="use a new database on the server of DATABASE_URL, and drop it on exit",
+        help="use a new database and storage directory, and delete both on exit",
     )
     parser.add_argument(
         "--reload",
@@ -67,21 +70,20 @@ def main() -> None:
     shutdown_event = create_shutdown_event()
 
     with ExitStack() as stack:
-        key_prefix = stack.enter_context(create_temporary_key_prefix())
+        os.environ["REDIS_KEY_PREFIX"] = stack.enter_context(create_temporary_key_prefix())
         if arguments.temporary_database:
-            database_url = stack.enter_context(create_temporary_database())
+            os.environ["STORAGE_URL"] = Path(stack.enter_context(TemporaryDirectory())).as_uri()
+            os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())
         else:
-            database_url = DevelopmentSettings().database_url
-            prepare_database(database_url)
+            prepare_database(DevelopmentSettings().database_url)
+        reset_test_logins(create_development_app(DevelopmentSettings()))
 
-        environment = os.environ | {"DATABASE_URL": database_url, "REDIS_KEY_PREFIX": key_prefix}
         commands = {
             "Celery": build_celery_command(stack.enter_context(TemporaryDirectory())),
             "gunicorn": build_api_command(arguments.host, arguments.port, arguments.reload),
         }
         processes = {
-            name: stack.enter_context(run_process(command, environment))
-            for name, command in commands.items()
+            name: stack.enter_context(run_process(command)) for name, command in commands.items()
         }
 
         while not shutdown_event.is_set():

@@ -2,10 +2,13 @@
 
 from typing import Any
 
-from flask import Flask, Request
+from flask import Flask, Request, request
 from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 MAX_BODY_BYTES = 16 * 1024
+# Werkzeug truncates a chunked body at its limit without an error. An extra byte distinguishes
+# a truncated body from one of exactly the maximum size.
+OVERFLOW_BYTES = 1
 
 
 class LimitedRequest(Request):
@@ -19,7 +22,10 @@ class LimitedRequest(Request):
 
 
 def init_body_limits(app: Flask) -> None:
-    # Werkzeug truncates a chunked body at MAX_CONTENT_LENGTH without an error. The extra byte
-    # distinguishes a truncated body from one of exactly MAX_BODY_BYTES.
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES + 1
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES + OVERFLOW_BYTES
     app.request_class = LimitedRequest
+
+
+def set_body_limit(max_bytes: int) -> None:
+    """Replace MAX_BODY_BYTES for the current request, before its body is read."""
+    request.max_content_length = max_bytes + OVERFLOW_BYTES

@@ -12,6 +12,7 @@ from werkzeug.datastructures import Headers
 from pinfolio.errors import ApiError, ErrorCode
 from pinfolio.logs import format_redacted_traceback
 from pinfolio.rate_limits import get_retry_after_seconds, limiter
+from pinfolio.storage.interface import StorageError
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +33,7 @@ def init_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(redis.RedisError, _handle_redis_error)
     app.register_error_handler(sqlalchemy.exc.OperationalError, _handle_database_error)
     app.register_error_handler(sqlalchemy.exc.TimeoutError, _handle_database_error)
+    app.register_error_handler(StorageError, _handle_storage_error)
     app.register_error_handler(Exception, _handle_unexpected_error)
 
 
@@ -79,6 +81,11 @@ def _handle_redis_error(error: redis.RedisError) -> Response:
 def _handle_database_error(error: sqlalchemy.exc.SQLAlchemyError) -> Response:
     logger.error("PostgreSQL is unavailable: %s", error)
     return _render_error(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL is unavailable"))
+
+
+def _handle_storage_error(error: StorageError) -> Response:
+    logger.error("The storage is unavailable: %s", error)
+    return _render_error(ApiError(503, ErrorCode.STORAGE_UNAVAILABLE, "The storage is unavailable"))
 
 
 def _handle_unexpected_error(error: Exception) -> Response:

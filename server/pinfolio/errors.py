@@ -23,6 +23,20 @@ class ErrorCode(StrEnum):
     SIGN_IN_LOCKED = auto()
     MAIL_UNAVAILABLE = auto()
     ROUTE_NOT_AVAILABLE = auto()
+    PURCHASE_INVALID = auto()
+    PURCHASE_ALREADY_CLAIMED = auto()
+    PURCHASES_UNAVAILABLE = auto()
+    ENTITLEMENT_REQUIRED = auto()
+    BACKUP_EMPTY = auto()
+    TOO_MANY_IMAGES = auto()
+    IMAGE_TOO_LARGE = auto()
+    DATA_TOO_LARGE = auto()
+    QUOTA_EXCEEDED = auto()
+    SIZE_MISMATCH = auto()
+    HASH_MISMATCH = auto()
+    BACKUP_INCOMPLETE = auto()
+    FILE_MISSING = auto()
+    STORAGE_UNAVAILABLE = auto()
 
 
 class ErrorResponse(Schema):

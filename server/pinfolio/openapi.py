@@ -1,13 +1,24 @@
 """Additions to the OpenAPI document that APIFlask generates from the views."""
 
+import json
+import re
 from http import HTTPStatus
 from typing import Any
 
 from apiflask import APIFlask
+from pydantic.alias_generators import to_camel
 
 from pinfolio.errors import ErrorResponse
 
 SCHEMA_REFERENCE_TEMPLATE = "#/components/schemas/{model}"
+PATH_PARAMETER_PATTERN = re.compile(r"(?<={)\w+")
+BINARY_MEDIA_TYPE = "application/octet-stream"
+# For the extensions argument of @blueprint.doc: APIFlask has no decorator for a raw body.
+BINARY_REQUEST_BODY = {
+    "requestBody": {
+        "content": {BINARY_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
+    }
+}
 RETRY_AFTER_HEADER = {
     "description": "Seconds until the request is allowed.",
     "required": True,
@@ -44,14 +55,36 @@ def _describe_error(status_code: int) -> dict[str, Any]:
 
 
 def _complete_document(document: Any) -> Any:
-    schemas = document["components"]["schemas"]
+    _add_error_schema(document["components"]["schemas"])
+    for operations in document["paths"].values():
+        for operation in operations.values():
+            _complete_operation(operation)
+    document["paths"] = {
+        PATH_PARAMETER_PATTERN.sub(lambda match: to_camel(match[0]), path): operations
+        for path, operations in document["paths"].items()
+    }
+    return _merge_nested_schemas(document)
+
+
+def _add_error_schema(schemas: dict[str, Any]) -> None:
     error_schema = ErrorResponse.model_json_schema(ref_template=SCHEMA_REFERENCE_TEMPLATE)
     schemas.update(error_schema.pop("$defs"))
     schemas[ErrorResponse.__name__] = error_schema
 
+
+def _complete_operation(operation: dict[str, Any]) -> None:
     # APIFlask leaves request bodies optional, although it rejects a request without one.
-    for operations in document["paths"].values():
-        for operation in operations.values():
-            if "requestBody" in operation:
-                operation["requestBody"]["required"] = True
-    return document
+    if "requestBody" in operation:
+        operation["requestBody"]["required"] = True
+    # Path parameters are named after Python arguments; the API's names are in camel case.
+    for parameter in operation.get("parameters", []):
+        parameter["name"] = to_camel(parameter["name"])
+
+
+def _merge_nested_schemas(document: Any) -> Any:
+    """Rename Parent.Child to Child. APIFlask copies a nested model once for each parent."""
+    text = json.dumps(document)
+    for name in document["components"]["schemas"]:
+        model_name = name.rpartition(".")[-1]
+        text = text.replace(f'{name}"', f'{model_name}"')
+    return json.loads(text)

@@ -12,6 +12,10 @@ from limits import RateLimitItem
 from pinfolio.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 2
+REDIS_TIMEOUT_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 # The TTL command of Redis rounds to the nearest second.
 MAX_TTL_ERROR_SECONDS = 0.5
@@ -35,8 +39,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url
     app.config["RATELIMIT_STORAGE_OPTIONS"] = {
         "key_prefix": f"{settings.redis_key_prefix}:limits",
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        **REDIS_TIMEOUT_OPTIONS,
     }
     limiter.init_app(app)
 

@@ -24,6 +24,8 @@ class Settings(BaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "pinfolio"
     routing_url: str | None = Field(default=None, pattern=r"^https?://")
+    storage_url: str | None = Field(default=None, pattern=r"^(file:///|s3://[a-z0-9.-]+(/|$))")
+    backup_quota_bytes: int = Field(default=25 * 1024**3, ge=1)
 
     secret_key: SecretKey
     email_hash_key: SecretKey

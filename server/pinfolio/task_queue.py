@@ -7,6 +7,8 @@ from celery.schedules import crontab
 from flask import Flask
 
 from pinfolio.auth.tasks import delete_expired_credentials
+from pinfolio.backups.tasks import delete_partial_files, enqueue_due_pruning
+from pinfolio.rate_limits import REDIS_TIMEOUT_OPTIONS
 from pinfolio.settings import Settings
 
 
@@ -19,13 +21,27 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
     celery_app = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # A request must not wait for the broker to return.
+            "max_retries": 0,
+            **REDIS_TIMEOUT_OPTIONS,
+        },
+        task_publish_retry_policy={"max_retries": 1},
         broker_connection_max_retries=None,
         task_ignore_result=True,
         beat_schedule={
             "delete-expired-credentials": {
                 "task": delete_expired_credentials.name,
                 "schedule": crontab(minute="*/15"),
+            },
+            "enqueue-due-pruning": {
+                "task": enqueue_due_pruning.name,
+                "schedule": crontab(minute="*/15"),
+            },
+            "delete-partial-files": {
+                "task": delete_partial_files.name,
+                "schedule": crontab(minute="0"),
             },
         },
     )

@@ -12,5 +12,7 @@ app = create_app(
     settings,
     mailer=SmtpMailer(),
     routing_engine=ValhallaEngine(settings.routing_url) if settings.routing_url else None,
+    # Without a store's verifier, every purchase is refused. See docs/server.md.
+    purchase_verifier=None,
 )
 celery_app = app.extensions["celery"]

@@ -8,6 +8,7 @@ from sqlalchemy import create_engine, delete
 
 from dev.databases import create_temporary_database
 from dev.processes import find_free_port
+from dev.purchases import FakePurchaseVerifier
 from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
 from pinfolio.app import create_app
@@ -64,13 +65,26 @@ def start_smtp_server(inbox, exit_stack):
 
 
 @pytest.fixture
-def settings(database, database_url, start_smtp_server):
+def storage_directory(tmp_path):
+    directory = tmp_path / "storage"
+    directory.mkdir()
+    return directory
+
+
+@pytest.fixture
+def storage_url(storage_directory):
+    return storage_directory.as_uri()
+
+
+@pytest.fixture
+def settings(database, database_url, start_smtp_server, storage_url):
     with create_temporary_key_prefix() as key_prefix:
         yield Settings(
             database_url=database_url,
             redis_url=DevelopmentSettings().redis_url,
             redis_key_prefix=key_prefix,
             routing_url=None,
+            storage_url=storage_url,
             secret_key="s" * 32,
             email_hash_key="e" * 32,
             trusted_proxy_count=0,
@@ -107,11 +121,12 @@ def advance_redis_time(redis_client, list_redis_keys):
 def create_client(settings, exit_stack):
     """Return a function that creates an application with other settings, and returns its client."""
 
-    def create_test_client(mailer=None, routing_engine=None, **overrides):
+    def create_test_client(mailer=None, routing_engine=None, purchase_verifier=None, **overrides):
         app = create_app(
             settings.model_copy(update=overrides),
             mailer=mailer or SmtpMailer(),
             routing_engine=routing_engine,
+            purchase_verifier=purchase_verifier,
         )
         with app.app_context():
             exit_stack.callback(db.engine.dispose)
@@ -122,7 +137,7 @@ def create_client(settings, exit_stack):
 
 @pytest.fixture
 def client(create_client):
-    return create_client()
+    return create_client(purchase_verifier=FakePurchaseVerifier())
 
 
 @pytest.fixture

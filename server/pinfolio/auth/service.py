@@ -5,10 +5,12 @@ import secrets
 from datetime import UTC, datetime
 from uuid import UUID
 
+import redis
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pinfolio.auth import email_limits
+from pinfolio.auth.accounts import get_or_create_account_id, lock_existing_account
 from pinfolio.auth.hashing import hash_code, hash_email, hash_token
 from pinfolio.auth.mailer import MailDeliveryError, get_mailer
 from pinfolio.auth.models import (
@@ -20,8 +22,11 @@ from pinfolio.auth.models import (
     SignInCode,
 )
 from pinfolio.auth.schemas import SessionResponse, SignInCodeResponse
+from pinfolio.backups.pruning import request_pruning
+from pinfolio.backups.tasks import enqueue_pruning
 from pinfolio.database import db
 from pinfolio.errors import ApiError, ErrorCode
+from pinfolio.events.publisher import Event, emit_to_sessions
 
 logger = logging.getLogger(__name__)
 
@@ -59,7 +64,7 @@ def verify_sign_in_code(normalized_email: str, code: str) -> SessionResponse:
         email_limits.record_failed_attempt(email_hash)
         raise ApiError(400, ErrorCode.INVALID_CODE, "code is incorrect, expired or already used")
 
-    session = _create_session(_get_or_create_account_id(email_hash))
+    session = _create_session(get_or_create_account_id(email_hash))
     # Before the commit, so that a Redis failure leaves the code usable.
     email_limits.clear_limits(email_hash)
     db.session.commit()
@@ -77,18 +82,28 @@ def find_session(token: str) -> AccountSession | None:
 def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(AccountSession).where(AccountSession.id == session_id))
     db.session.commit()
+    emit_to_sessions(Event.SESSION_REVOKED, [session_id])
 
 
 def delete_account(account_id: UUID) -> None:
-    """Delete the account and, through ON DELETE CASCADE, every row that references it."""
-    email_hash = db.session.scalar(
+    """Delete the account, its rows through ON DELETE CASCADE, and its files through pruning."""
+    lock_existing_account(account_id)
+    session_ids = db.session.scalars(
+        select(AccountSession.id).where(AccountSession.account_id == account_id)
+    ).all()
+    email_hash = db.session.scalars(
         delete(Account).where(Account.id == account_id).returning(Account.email_hash)
-    )
-    # email_hash is None if a concurrent request deleted the account first.
-    if email_hash is not None:
-        db.session.execute(delete(SignInCode).where(SignInCode.email_hash == email_hash))
-        email_limits.clear_limits(email_hash)
+    ).one()
+    db.session.execute(delete(SignInCode).where(SignInCode.email_hash == email_hash))
+    request_pruning(account_id)
     db.session.commit()
+
+    emit_to_sessions(Event.SESSION_REVOKED, session_ids)
+    enqueue_pruning(account_id)
+    try:
+        email_limits.clear_limits(email_hash)
+    except redis.RedisError as error:
+        logger.error("The limits of a deleted account remain until they expire: %s", error)
 
 
 def _require_database_connection() -> None:
@@ -117,16 +132,6 @@ def _consume_code(email_hash: str, code: str) -> bool:
         .returning(SignInCode.email_hash)
     )
     return deleted_email_hash is not None
-
-
-def _get_or_create_account_id(email_hash: str) -> UUID:
-    # ON CONFLICT DO NOTHING would return no row for an existing account.
-    return db.session.scalars(
-        insert(Account)
-        .values(email_hash=email_hash)
-        .on_conflict_do_update(index_elements=[Account.email_hash], set_={"email_hash": email_hash})
-        .returning(Account.id)
-    ).one()
 
 
 def _create_session(account_id: UUID) -> SessionResponse:

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint, EmptySchema
 from flask import current_app
 
 from pinfolio.auth import service
-from pinfolio.auth.authentication import get_current_session, token_auth
+from pinfolio.auth.authentication import get_current_account_id, get_current_session, token_auth
 from pinfolio.auth.schemas import (
     AccountResponse,
     SessionResponse,
@@ -60,7 +60,7 @@ def sign_out() -> str:
 @blueprint.doc(operation_id="getAccount", responses=describe_errors(401, 503))
 def get_account() -> AccountResponse:
     """Return the account that the token belongs to."""
-    return AccountResponse(user_id=get_current_session().account_id)
+    return AccountResponse(user_id=get_current_account_id())
 
 
 @blueprint.delete("/account")
@@ -69,5 +69,5 @@ def get_account() -> AccountResponse:
 @blueprint.doc(operation_id="deleteAccount", responses=describe_errors(401, 503))
 def delete_account() -> str:
     """Delete the account and all of its data on the server."""
-    service.delete_account(get_current_session().account_id)
+    service.delete_account(get_current_account_id())
     return ""

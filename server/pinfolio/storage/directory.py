@@ -1,0 +1,86 @@
+"""A Storage in a directory, which every API and Celery process must share."""
+
+import os
+from collections.abc import Collection, Iterable, Iterator
+from contextlib import contextmanager, suppress
+from datetime import datetime
+from pathlib import Path
+from typing import IO
+from uuid import UUID, uuid4
+
+from pinfolio.storage.interface import StorageError
+
+OWNER_ONLY_MODE = 0o700
+
+
+class DirectoryStorage:
+    def __init__(self, root_directory: Path) -> None:
+        self._root_directory = root_directory
+        self._partial_directory = root_directory / "partial"
+
+    def write_file(self, account_id: UUID, name: str, chunks: Iterable[bytes]) -> None:
+        account_directory = self._get_account_directory(account_id)
+        partial_path = self._partial_directory / uuid4().hex
+        with self._access_root_directory():
+            self._partial_directory.mkdir(OWNER_ONLY_MODE, exist_ok=True)
+            try:
+                with partial_path.open("wb") as file:
+                    file.writelines(chunks)
+                _sync_to_disk(partial_path)
+                account_directory.mkdir(OWNER_ONLY_MODE, exist_ok=True)
+                partial_path.replace(account_directory / name)
+                _sync_to_disk(account_directory)
+            finally:
+                partial_path.unlink(missing_ok=True)
+
+    def open_file(self, account_id: UUID, name: str) -> IO[bytes] | None:
+        with self._access_root_directory():
+            try:
+                return (self._get_account_directory(account_id) / name).open("rb")
+            except FileNotFoundError:
+                return None
+
+    def list_files(self, account_id: UUID) -> set[str]:
+        with self._access_root_directory():
+            return {path.name for path in _list_directory(self._get_account_directory(account_id))}
+
+    def delete_files(self, account_id: UUID, names: Collection[str]) -> None:
+        with self._access_root_directory():
+            for name in names:
+                (self._get_account_directory(account_id) / name).unlink(missing_ok=True)
+
+    def delete_partial_files(self, modified_before: datetime) -> None:
+        with self._access_root_directory():
+            for path in _list_directory(self._partial_directory):
+                # A running upload can rename its file after the listing.
+                with suppress(FileNotFoundError):
+                    if path.stat().st_mtime < modified_before.timestamp():
+                        path.unlink()
+
+    def _get_account_directory(self, account_id: UUID) -> Path:
+        return self._root_directory / str(account_id)
+
+    @contextmanager
+    def _access_root_directory(self) -> Iterator[None]:
+        """Convert OSError to StorageError."""
+        try:
+            # An absent root, such as an unmounted volume, is an outage and not an empty store.
+            self._root_directory.stat()
+            yield
+        except OSError as error:
+            raise StorageError(str(error)) from error
+
+
+def _list_directory(directory: Path) -> list[Path]:
+    try:
+        return list(directory.iterdir())
+    except FileNotFoundError:
+        return []
+
+
+def _sync_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
