@@ -1,6 +1,7 @@
 /** Packages that publish ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
+  '@dr.pogodin/react-native-fs',
   '@exodus/bytes',
   '@noble/hashes',
   '@react-native[^/]*',

@@ -46,7 +46,6 @@ export function createFflateZipService(
       const contents = unzipSync(await readBytes(archivePath), {
         filter: ({name}) => !name.endsWith('/') && isSelected(name, entryPaths),
       });
-      await createDirectory(outputDirectory);
       for (const [entryPath, bytes] of Object.entries(contents)) {
         signal?.throwIfAborted();
         if (entryPath.split('/').includes('..')) {

@@ -41,7 +41,7 @@ export function createBiometricsService(): BiometricsService {
 }
 
 async function writeSentinel(promptTitle: string): Promise<boolean> {
-  // Android would reuse a key that a change of enrollment has invalidated.
+  // Android would reuse a key that removing the screen lock has invalidated.
   await deleteSentinel();
   await setGenericPassword('sentinel', SENTINEL_VALUE, {
     ...createPromptOptions(promptTitle),

@@ -21,3 +21,21 @@ it.each([
     expect(readConfiguration().hasMapsKey).toBe(expected);
   },
 );
+
+it.each([
+  {setting: undefined, expected: ''},
+  {setting: 'https://api.example.com', expected: 'https://api.example.com'},
+  {setting: 'https://api.example.com/', expected: 'https://api.example.com'},
+])('sets apiBaseUrl to "$expected" for $setting', ({setting, expected}) => {
+  Config.API_BASE_URL = setting;
+
+  expect(readConfiguration().apiBaseUrl).toBe(expected);
+});
+
+it("defaults an empty metadata URL to Google's endpoint", () => {
+  Config.STREET_VIEW_METADATA_URL = '';
+
+  expect(readConfiguration().streetView.metadataUrl).toBe(
+    'https://maps.googleapis.com/maps/api/streetview/metadata',
+  );
+});

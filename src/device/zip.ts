@@ -1,4 +1,10 @@
-import {BEST_SPEED, listContents, unzip, zip} from 'react-native-zip-archive';
+import {
+  BEST_SPEED,
+  ErrorCodes,
+  listContents,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
 
 import type {ZipService} from '@/services/ZipService';
 
@@ -18,11 +24,17 @@ export function createZipService(): ZipService {
       }));
     },
     async extractEntries(archivePath, outputDirectory, entryPaths, signal) {
-      // unzip rejects an empty list.
-      if (entryPaths.length > 0) {
-        const options = {entries: [...entryPaths], signal};
-        await unzip(archivePath, outputDirectory, options);
-      }
+      const options = {entries: [...entryPaths], signal};
+      await unzip(archivePath, outputDirectory, options).catch(
+        ignoreEmptySelection,
+      );
     },
   };
+}
+
+/** unzip rejects with INVALID_ARGS when `entries` is empty or matches nothing. */
+function ignoreEmptySelection(error: {code?: string}): void {
+  if (error.code !== ErrorCodes.INVALID_ARGS) {
+    throw error;
+  }
 }

@@ -43,10 +43,12 @@ async function putFile(
     },
     signal,
   });
-  const [response] = await Promise.all([
-    receiveResponse(request),
-    pipeline(createReadStream(path), createByteCounter(onProgress), request),
-  ]);
+  // pipeline would reject when the server responds before the body ends.
+  createReadStream(path, {signal})
+    .on('error', error => request.destroy(error))
+    .pipe(createByteCounter(onProgress))
+    .pipe(request);
+  const response = await receiveResponse(request);
   return {statusCode: response.statusCode!, body: await text(response)};
 }
 

@@ -1,7 +1,11 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {type Ref, createRef, useImperativeHandle, useState} from 'react';
 import {Platform, View, useColorScheme} from 'react-native';
-import type {MapMarkerProps, MapViewProps} from 'react-native-maps';
+import type {
+  MapMarkerProps,
+  MapPolylineProps,
+  MapViewProps,
+} from 'react-native-maps';
 
 import type {
   MapCanvasHandle,
@@ -15,6 +19,7 @@ jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: MockMapView,
   Marker: MockMarker,
+  Polyline: MockPolyline,
   PROVIDER_GOOGLE: 'google',
 }));
 
@@ -48,6 +53,10 @@ function MockMapView({
 
 function MockMarker(props: MapMarkerProps) {
   return <View {...props} />;
+}
+
+function MockPolyline(props: MapPolylineProps) {
+  return <View testID="polyline" {...props} />;
 }
 
 const COORDINATE = {latitude: 41.88, longitude: -87.63};
@@ -323,4 +332,23 @@ describe('markers', () => {
 
     expect(screen.getByLabelText('Cafe')).toHaveProp('tracksViewChanges', true);
   });
+});
+
+it('draws a route as a line above a wider casing', async () => {
+  const coordinates = [COORDINATE, {latitude: 41.9, longitude: -87.6}];
+
+  await renderReadyCanvas({routeCoordinates: coordinates});
+
+  expect(
+    screen.getAllByTestId('polyline').map(line => line.props),
+  ).toMatchObject([
+    {coordinates, strokeWidth: 10, zIndex: 0},
+    {coordinates, strokeWidth: 6, zIndex: 1},
+  ]);
+});
+
+it('keeps street names on the satellite map type', async () => {
+  await renderCanvas({mapType: 'satellite'});
+
+  expect(screen.getByTestId('native-map')).toHaveProp('mapType', 'hybrid');
 });

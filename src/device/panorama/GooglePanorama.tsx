@@ -39,7 +39,7 @@ export function GooglePanorama({
       onShouldStartLoadWithRequest={request =>
         isNavigationAllowed(request, referrerUrl)
       }
-      // Without a handler, a target="_blank" link loads in this view or in the browser.
+      // Without a handler, a target="_blank" link loads in this view on iOS and in a hidden one on Android.
       onOpenWindow={() => undefined}
       allowsLinkPreview={false}
       bounces={false}

@@ -42,8 +42,6 @@ export function isNavigationAllowed(
   // A WebView appends a slash to an address without a path.
   const pageUrls = ['about:blank', referrerUrl, `${referrerUrl}/`];
   return (
-    isTopFrame === false ||
-    pageUrls.includes(url) ||
-    url.startsWith(EMBED_URL_PREFIX)
+    !isTopFrame || pageUrls.includes(url) || url.startsWith(EMBED_URL_PREFIX)
   );
 }
