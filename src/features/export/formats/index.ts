@@ -1,0 +1,3 @@
+export type {ExportedMarker} from './exportedMarker';
+export {formatGpx} from './gpx';
+export {formatKml} from './kml';

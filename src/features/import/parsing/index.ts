@@ -1,0 +1,14 @@
+export {partitionDuplicates} from './duplicates';
+export type {FieldName} from './fieldNames';
+export {MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ITEMS} from './importLimits';
+export type {
+  Adjustment,
+  ColumnChoice,
+  ImportFileResult,
+  ImportFormat,
+  ImportedMap,
+  ImportedMarker,
+  SkipReason,
+  SkippedItem,
+} from './importResult';
+export {parseImportFile} from './parseImportFile';
