@@ -1,16 +1,19 @@
 import {useEffect, useEffectEvent} from 'react';
-import {AppState} from 'react-native';
+
+import {useServices} from '@/services/ServicesContext';
 
 /** Calls `listener` each time the app becomes active again. */
 export function useOnForeground(listener: () => void): void {
+  const {appLifecycle} = useServices();
   const notifyListener = useEffectEvent(listener);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        notifyListener();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () =>
+      appLifecycle.subscribe(state => {
+        if (state === 'active') {
+          notifyListener();
+        }
+      }),
+    [appLifecycle],
+  );
 }

@@ -36,3 +36,8 @@ export function formatRelativeTime(
   }
   return calendarDayCount <= 1 ? 'yesterday' : `${calendarDayCount} days ago`;
 }
+
+/** For example "0:27". */
+export function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
