@@ -1,12 +1,13 @@
 import {type Project, type ViewportSize, defineConfig} from '@playwright/test';
 
+import {API_URL} from './e2e/support/apiUrl';
 import {findChromium} from './e2e/support/findChromium';
 
 const PREVIEW_PORT = 8091;
 const PHONE_VIEWPORT = {width: 390, height: 844};
 const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
 
-/** The address of a running preview. Without it, Playwright starts its own. */
+/** The address of a running preview. Without it, Playwright starts its own preview and server. */
 const previewUrl = process.env.PREVIEW_URL;
 const baseURL = previewUrl ?? `http://localhost:${PREVIEW_PORT}`;
 
@@ -55,9 +56,20 @@ export default defineConfig({
   ],
   webServer: previewUrl
     ? undefined
-    : {
-        command: `npx webpack serve --port ${PREVIEW_PORT} --no-client --no-hot --no-live-reload --no-devtool`,
-        url: baseURL,
-        timeout: 300_000,
-      },
+    : [
+        {
+          command: `npx webpack serve --port ${PREVIEW_PORT} --no-client --no-hot --no-live-reload --no-devtool`,
+          url: baseURL,
+          timeout: 300_000,
+        },
+        {
+          command:
+            'poetry -C server run python -m dev --temporary-database --no-reload',
+          env: {PORT: new URL(API_URL).port},
+          url: `${API_URL}/health/ready`,
+          timeout: 120_000,
+          // The server drops its temporary database on SIGTERM.
+          gracefulShutdown: {signal: 'SIGTERM', timeout: 30_000},
+        },
+      ],
 });

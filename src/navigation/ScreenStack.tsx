@@ -7,6 +7,10 @@ import {MapListScreen} from '@/screens/MapListScreen';
 import {MapViewScreen} from '@/screens/MapViewScreen';
 import {MarkerDetailScreen} from '@/screens/MarkerDetailScreen';
 import {MarkerEditorScreen} from '@/screens/MarkerEditorScreen';
+import {RouteScreen} from '@/screens/RouteScreen';
+import {SettingsScreen} from '@/screens/SettingsScreen';
+import {SignInScreen} from '@/screens/SignInScreen';
+import {StreetViewScreen} from '@/screens/StreetViewScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -26,14 +30,18 @@ export function ScreenStack() {
       <Stack.Screen name="MapList" component={MapListScreen} />
       <Stack.Screen name="MapView" component={MapViewScreen} />
       <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
+      <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Group
         screenOptions={{
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
         }}>
         <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{animation: 'fade'}}>
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+        <Stack.Screen name="StreetView" component={StreetViewScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

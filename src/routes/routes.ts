@@ -8,6 +8,10 @@ export type RouteParams = {
   MarkerDetail: {markerId: string};
   MarkerEditor: {markerId: string} | {mapId: string; coordinate: Coordinate};
   ImageViewer: {markerId: string; imageId: string};
+  Route: {markerId: string};
+  StreetView: {markerId: string};
+  Settings: undefined;
+  SignIn: undefined;
 };
 
 export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<

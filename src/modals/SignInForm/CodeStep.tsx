@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {hasErrorCode} from '@/api/errors';
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {FieldError} from '@/components/FieldError';
+import {useSignIn} from '@/hooks/session';
+import type {Account} from '@/models/account';
+import {SIGN_IN_CODE_LENGTH} from '@/models/signInForm';
+
+import {CodeInput} from './CodeInput';
+import {ResendButton} from './ResendButton';
+import {StepLayout} from './StepLayout';
+import type {CodeRequest, SentCode} from './useCodeRequest';
+
+interface CodeStepProps {
+  sentCode: SentCode;
+  displayedEmail: string;
+  codeRequest: CodeRequest;
+  /** Omitted where the address is fixed. */
+  onChangeEmail?: () => void;
+  onSignedIn: (account: Account) => void;
+}
+
+export function CodeStep({
+  sentCode,
+  displayedEmail,
+  codeRequest,
+  onChangeEmail,
+  onSignedIn,
+}: CodeStepProps) {
+  const signIn = useSignIn();
+  const [code, setCode] = useState('');
+  const isCodeRejected = hasErrorCode(signIn.error, 'invalid_code');
+
+  function submitCode(completeCode: string) {
+    signIn.mutate(
+      {email: sentCode.email, code: completeCode},
+      {onSuccess: onSignedIn},
+    );
+  }
+
+  function changeCode(nextCode: string) {
+    if (signIn.isPending || nextCode === code) {
+      return;
+    }
+    signIn.reset();
+    setCode(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      submitCode(nextCode);
+    }
+  }
+
+  function resendCode() {
+    changeCode('');
+    codeRequest.sendCode(sentCode.email);
+  }
+
+  return (
+    <StepLayout
+      title="Check your email"
+      error={isCodeRejected ? null : (signIn.error ?? codeRequest.error)}
+      action={
+        <Button
+          label="Sign in"
+          isBusy={signIn.isPending}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRejected}
+          onPress={() => submitCode(code)}
+        />
+      }>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <AppText color="textSecondary">Enter the code we sent to</AppText>
+          <AppText variant="bodyStrong">{displayedEmail}</AppText>
+        </View>
+        {onChangeEmail && (
+          <Button
+            variant="text"
+            size="compact"
+            label="Change"
+            onPress={onChangeEmail}
+            className="-mr-2"
+          />
+        )}
+      </View>
+      <View className="gap-2">
+        <CodeInput
+          code={code}
+          isInvalid={isCodeRejected}
+          onChangeCode={changeCode}
+        />
+        {isCodeRejected && (
+          <FieldError message="That code is wrong or has expired." />
+        )}
+        <ResendButton
+          resendTimeMs={sentCode.resendTimeMs}
+          isBusy={codeRequest.isSending}
+          onPress={resendCode}
+        />
+      </View>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {Sheet} from '@/components/Sheet';
+
+const CREDITS = [
+  {subject: 'Maps and Street View', source: '© Google'},
+  {
+    subject: 'Route data',
+    source: '© OpenStreetMap contributors, Open Database Licence',
+  },
+  {subject: 'Typeface', source: 'Pretendard, SIL Open Font Licence'},
+  {subject: 'Icons', source: 'Lucide, ISC Licence'},
+];
+
+interface CreditsSheetProps {
+  onClose: () => void;
+}
+
+export function CreditsSheet({onClose}: CreditsSheetProps) {
+  return (
+    <Sheet
+      title="Credits"
+      onDismiss={onClose}
+      footer={<Button variant="secondary" label="Done" onPress={onClose} />}>
+      {CREDITS.map(({subject, source}) => (
+        <View key={subject} accessible>
+          <AppText variant="bodyStrong">{subject}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {source}
+          </AppText>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
