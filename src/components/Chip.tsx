@@ -15,6 +15,7 @@ interface ChipProps {
   isSelected?: boolean;
   leadingGlyph?: LucideIcon;
   trailingGlyph?: LucideIcon;
+  isAccented?: boolean;
   isFloating?: boolean;
   accessibilityLabel?: string;
 }
@@ -25,10 +26,11 @@ export function Chip({
   isSelected,
   leadingGlyph,
   trailingGlyph,
+  isAccented = isSelected,
   isFloating = false,
   accessibilityLabel = label,
 }: ChipProps) {
-  const contentColor = isSelected ? 'accent' : 'textPrimary';
+  const contentColor = isAccented ? 'accent' : 'textPrimary';
   const glyph = isSelected ? Check : leadingGlyph;
   const borderClass = isFloating ? 'border-floatingBorder' : 'border-divider';
 
@@ -43,7 +45,7 @@ export function Chip({
         style={isFloating && FLOATING_SHADOW}
         className={clsx(
           'min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-3.5',
-          isSelected
+          isAccented
             ? 'border-accent bg-accentSoft'
             : [borderClass, 'bg-surface'],
         )}>

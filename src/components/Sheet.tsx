@@ -83,7 +83,7 @@ export function Sheet({
           <Animated.View style={[styles.shrinkable, dragStyle]}>
             <View
               style={{paddingBottom: insets.bottom}}
-              className="shrink rounded-t-sheet bg-surface">
+              className="max-h-[700px] shrink rounded-t-sheet bg-surface">
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} className="px-5 pb-3 pt-2">
                   <View className="mb-4 h-1 w-9 self-center rounded-full bg-divider" />

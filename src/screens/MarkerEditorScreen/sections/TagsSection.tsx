@@ -41,6 +41,7 @@ export function TagsSection() {
         )}>
         {tags.map(tag => (
           <Chip
+            isAccented
             key={tag}
             label={tag}
             accessibilityLabel={`Remove tag ${tag}`}
