@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {saveAccountRow} from '@/database/accountRepository';
+import {saveEntitlementRow} from '@/database/entitlementRepository';
 
+import {ACTIVE_ENTITLEMENT} from './fakeApi/FakeEntitlements';
 import {
   type FakeServices,
   createFakeServices,
@@ -24,6 +26,27 @@ export async function seedSession(
     ),
   );
   await services.secureStorage.writeItem('sessionToken', token);
+  return userId;
+}
+
+/** As `seedSession`, with a plan until 31 May 2026 on the server and on the phone. */
+export async function seedPaidSession(
+  services: FakeServices,
+  email = TEST_EMAIL,
+): Promise<string> {
+  const userId = await seedSession(services, email);
+  services.api.entitlements.entitlementsByUserId.set(
+    userId,
+    ACTIVE_ENTITLEMENT,
+  );
+  await runWithNotebook(services, ({database, getTimestamp}) =>
+    database.runTransaction(transaction =>
+      saveEntitlementRow(transaction, userId, {
+        ...ACTIVE_ENTITLEMENT,
+        lastCheckedAt: getTimestamp(),
+      }),
+    ),
+  );
   return userId;
 }
 

@@ -34,3 +34,10 @@ export async function signIn(page: Page, email: string): Promise<void> {
   await requestCode(page, email);
   await enterEmailedCode(page, email);
 }
+
+/** From Settings, signed in, through the paywall and back. */
+export async function subscribe(page: Page): Promise<void> {
+  await getButton(page, 'Upgrade').click();
+  await getButton(page, 'Subscribe').click();
+  await getButton(page, 'Continue').click();
+}

@@ -11,6 +11,12 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** For example "9 Feb", with the year if it is not that of `currentDate`. */
+export function formatDate(date: Date | string, currentDate: Date): string {
+  const time = dayjs(date);
+  return time.format(time.isSame(currentDate, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
 /** Relative within a week of `currentDate` ("2 hours ago"), and a date otherwise ("12 Dec"). */
 export function formatRelativeTime(
   timestamp: string,
@@ -23,7 +29,7 @@ export function formatRelativeTime(
   const calendarDayCount = now.startOf('day').diff(time.startOf('day'), 'day');
 
   if (minuteCount < 0 || calendarDayCount >= 7) {
-    return time.format(time.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+    return formatDate(timestamp, currentDate);
   }
   if (minuteCount < 1) {
     return 'just now';

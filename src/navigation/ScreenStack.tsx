@@ -7,10 +7,14 @@ import {MapListScreen} from '@/screens/MapListScreen';
 import {MapViewScreen} from '@/screens/MapViewScreen';
 import {MarkerDetailScreen} from '@/screens/MarkerDetailScreen';
 import {MarkerEditorScreen} from '@/screens/MarkerEditorScreen';
+import {PasscodeSetupScreen} from '@/screens/PasscodeSetupScreen';
+import {PaywallScreen} from '@/screens/PaywallScreen';
+import {RecentlyDeletedScreen} from '@/screens/RecentlyDeletedScreen';
 import {RouteScreen} from '@/screens/RouteScreen';
 import {SettingsScreen} from '@/screens/SettingsScreen';
 import {SignInScreen} from '@/screens/SignInScreen';
 import {StreetViewScreen} from '@/screens/StreetViewScreen';
+import {TagsScreen} from '@/screens/TagsScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -32,12 +36,16 @@ export function ScreenStack() {
       <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Group
         screenOptions={{
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
         }}>
         <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="PasscodeSetup" component={PasscodeSetupScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{animation: 'fade'}}>
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />

@@ -1,14 +1,38 @@
 import type {InitialState, NavigationState} from '@react-navigation/native';
 
+import type {MarkerDraft} from '@/models/markerDraft';
 import type {RouteParams} from '@/routes/routes';
 
-export function createInitialState(lastMapId: string | null): InitialState {
-  if (lastMapId === null) {
-    return {routes: [{name: 'MapList'}]};
+/** Reopens the last map, and the editor of a draft that outlived its process. */
+export function createInitialState(
+  lastMapId: string | null,
+  draft: MarkerDraft | null,
+): InitialState {
+  const routes: InitialState['routes'] = [{name: 'MapList'}];
+  if (lastMapId !== null) {
+    routes.push({name: 'MapView', params: {mapId: lastMapId}});
   }
-  return {
-    routes: [{name: 'MapList'}, {name: 'MapView', params: {mapId: lastMapId}}],
-  };
+  if (draft !== null) {
+    routes.push(...createDraftRoutes(draft));
+  }
+  return {routes};
+}
+
+function createDraftRoutes({
+  target,
+  values,
+}: MarkerDraft): InitialState['routes'] {
+  return 'markerId' in target
+    ? [
+        {name: 'MarkerDetail', params: target},
+        {name: 'MarkerEditor', params: target},
+      ]
+    : [
+        {
+          name: 'MarkerEditor',
+          params: {...target, coordinate: values.coordinate},
+        },
+      ];
 }
 
 /** A map is open while its screen is anywhere in the stack. */

@@ -1,4 +1,5 @@
 import {createFakeAuth} from './FakeAuth';
+import {createFakeEntitlements} from './FakeEntitlements';
 import {
   type FakeRequest,
   type RequestHandler,
@@ -11,9 +12,13 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 /** The server's API over HTTP on loopback, with its state in memory. */
 export function createFakeApi() {
   const auth = createFakeAuth();
+  const entitlements = createFakeEntitlements(auth);
   const requests: FakeRequest[] = [];
   /** A test may add or replace a route. `*` matches one path segment, and the first match wins. */
-  const routes: Record<string, RequestHandler> = {...auth.routes};
+  const routes: Record<string, RequestHandler> = {
+    ...auth.routes,
+    ...entitlements.routes,
+  };
 
   const baseUrl = mountHandler(request => {
     requests.push(request);
@@ -25,5 +30,5 @@ export function createFakeApi() {
     return route ? route[1](request) : createErrorResponse(404, 'not_found');
   });
 
-  return {baseUrl, auth, requests, routes};
+  return {baseUrl, auth, entitlements, requests, routes};
 }

@@ -26,6 +26,8 @@ export type RequestHandler = (
 const handlers: RequestHandler[] = [];
 
 const server = createServer(dispatchRequest);
+// No WebSocket is served, so every test also shows that the app works without one.
+server.on('upgrade', (_, socket) => socket.destroy());
 
 export async function startLoopbackServer(): Promise<void> {
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -9,8 +9,13 @@ import type {RouteProps} from '@/routes/routes';
 import {SettingsOverlayContext} from './SettingsOverlayContext';
 import {AboutSection} from './sections/AboutSection';
 import {AccountSection} from './sections/AccountSection';
+import {BackupFileSection} from './sections/BackupFileSection';
+import {CloudBackupSection} from './sections/CloudBackupSection';
+import {DataSection} from './sections/DataSection';
 import {PreferencesSection} from './sections/PreferencesSection';
 import {ProfileSection} from './sections/ProfileSection';
+import {SecuritySection} from './sections/SecuritySection';
+import {SubscriptionSection} from './sections/SubscriptionSection';
 
 export function SettingsScreen({navigation}: RouteProps<'Settings'>) {
   const insets = useSafeAreaInsets();
@@ -26,7 +31,12 @@ export function SettingsScreen({navigation}: RouteProps<'Settings'>) {
         />
         <ScrollView contentContainerStyle={{paddingBottom: insets.bottom}}>
           <ProfileSection />
+          <SecuritySection />
+          <BackupFileSection />
+          <CloudBackupSection />
+          <DataSection />
           <PreferencesSection />
+          <SubscriptionSection />
           <AccountSection />
           <AboutSection />
         </ScrollView>

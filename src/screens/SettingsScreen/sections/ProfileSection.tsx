@@ -1,46 +1,55 @@
 import {useNavigation} from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
+import {useHasPlan} from '@/hooks/entitlement';
 import {useSession} from '@/hooks/session';
-
-const STATUS_CAPTIONS = {
-  signedOut: 'Your maps are on this phone',
-  signedIn: 'Signed in',
-  expired: 'Your session has ended',
-};
 
 export function ProfileSection() {
   const navigation = useNavigation();
   const {data: session} = useSession();
+  const hasPlan = useHasPlan();
+  const isSignedIn = session?.status === 'signedIn';
+  const planName = hasPlan ? 'Pinfolio Plus' : 'Free plan';
 
   return (
-    <View className="mx-5 mb-5 mt-2 min-h-24 flex-row flex-wrap items-center gap-3 rounded-xl bg-accentSoft p-4">
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
-        <Icon glyph={UserRound} size={24} color="onAccent" />
+    <View className="mx-5 mb-5 mt-2 min-h-24 justify-center gap-4 rounded-xl bg-accentSoft p-4">
+      <View className="flex-row items-center gap-3">
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-surface">
+          <Icon
+            glyph={hasPlan ? Sparkles : UserRound}
+            size={24}
+            color="accent"
+          />
+        </View>
+        <View className="flex-1">
+          <AppText variant="bodyStrong">
+            {session?.account?.email ?? 'Not signed in'}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {session?.status === 'expired'
+              ? 'Your session has ended'
+              : planName}
+          </AppText>
+        </View>
       </View>
-      {session && (
-        <>
-          <View className="min-w-[140px] flex-[99]">
-            <AppText variant="bodyStrong">
-              {session.account?.email ?? 'Not signed in'}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {STATUS_CAPTIONS[session.status]}
-            </AppText>
-          </View>
-          {session.status !== 'signedIn' && (
-            <Button
-              size="bar"
-              label="Sign in"
-              onPress={() => navigation.navigate('SignIn')}
-              className="grow"
-            />
-          )}
-        </>
+      {!isSignedIn && (
+        <Button
+          size="compact"
+          label="Sign in"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      {isSignedIn && !hasPlan && (
+        <Button
+          size="compact"
+          label="Upgrade"
+          onPress={() => navigation.navigate('Paywall')}
+        />
       )}
     </View>
   );

@@ -1,0 +1,93 @@
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {findEntitlement} from '@/database/entitlementRepository';
+import {
+  type PurchaseOutcome,
+  type RestoreOutcome,
+  purchaseSubscription,
+  restoreSubscription,
+} from '@/features/entitlement/purchases';
+import {
+  type EntitlementDependencies,
+  syncEntitlement,
+} from '@/features/entitlement/syncEntitlement';
+import {
+  type Entitlement,
+  applyGracePeriod,
+  unlocksPaidFeatures,
+} from '@/models/entitlement';
+import type {BillingProduct} from '@/services/BillingService';
+import {useServices} from '@/services/ServicesContext';
+
+import {useDatabase, useNotebook} from './DatabaseProvider';
+import {queryKeys} from './queryKeys';
+import {useApiClient} from './useApiClient';
+import {useCurrentDate} from './useCurrentDate';
+
+/** Null while signed out, and until the server has answered once. */
+export function useEntitlement(): UseQueryResult<Entitlement | null> {
+  const database = useDatabase();
+  const currentDate = useCurrentDate();
+  return useQuery({
+    queryKey: queryKeys.entitlement,
+    queryFn: () => findEntitlement(database),
+    select: entitlement =>
+      entitlement && applyGracePeriod(entitlement, currentDate),
+  });
+}
+
+export function useHasPlan(): boolean {
+  const {data: entitlement} = useEntitlement();
+  return unlocksPaidFeatures(entitlement?.status ?? 'none');
+}
+
+/** Null if this build has no store. */
+export function useBillingProduct(): UseQueryResult<BillingProduct | null> {
+  const {billing} = useServices();
+  return useQuery({
+    queryKey: queryKeys.billingProduct,
+    queryFn: () => billing.getProduct(),
+  });
+}
+
+export function useSyncEntitlement(): UseMutationResult<boolean, Error, void> {
+  return useEntitlementMutation(syncEntitlement);
+}
+
+export function usePurchaseSubscription(): UseMutationResult<
+  PurchaseOutcome,
+  Error,
+  void
+> {
+  return useEntitlementMutation(purchaseSubscription);
+}
+
+export function useRestoreSubscription(): UseMutationResult<
+  RestoreOutcome,
+  Error,
+  void
+> {
+  return useEntitlementMutation(restoreSubscription);
+}
+
+function useEntitlementMutation<Result>(
+  changeEntitlement: (dependencies: EntitlementDependencies) => Promise<Result>,
+): UseMutationResult<Result, Error, void> {
+  const dependencies = {
+    api: useApiClient(),
+    billing: useServices().billing,
+    notebook: useNotebook(),
+  };
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => changeEntitlement(dependencies),
+    onSettled: () =>
+      queryClient.invalidateQueries({queryKey: queryKeys.entitlement}),
+  });
+}

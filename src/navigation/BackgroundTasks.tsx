@@ -1,0 +1,22 @@
+import {useEffect} from 'react';
+
+import {deleteExportedFiles} from '@/features/export/exportFiles';
+import {useEntitlement} from '@/hooks/entitlement';
+import {useAccountSync} from '@/hooks/useAccountSync';
+import {useServices} from '@/services/ServicesContext';
+
+/** Work that belongs to no screen. As its own component, it re-renders no screen. */
+export function BackgroundTasks() {
+  const {files} = useServices();
+  useAccountSync();
+  // Loads the plan ahead of Settings, so that it never shows a subscriber the free plan first.
+  useEntitlement();
+
+  useEffect(() => {
+    deleteExportedFiles(files).catch(error =>
+      console.warn('Failed to delete exported files', error),
+    );
+  }, [files]);
+
+  return null;
+}

@@ -1,0 +1,48 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Icon} from '@/components/Icon';
+
+const BENEFITS = [
+  {
+    glyph: CloudUpload,
+    title: 'Cloud backup',
+    description: 'Maps and photos, safe for a new phone',
+  },
+  {
+    glyph: FileSpreadsheet,
+    title: 'CSV export',
+    description: 'Every marker in one spreadsheet',
+  },
+  {
+    glyph: TabletSmartphone,
+    title: 'One plan on every device',
+    description: 'Sign in on iPhone or Android',
+  },
+];
+
+export function BenefitsSection() {
+  return (
+    <View>
+      {BENEFITS.map(({glyph, title, description}) => (
+        <View
+          key={title}
+          accessible
+          className="min-h-16 flex-row items-center gap-3 py-1">
+          <View className="h-11 w-11 items-center justify-center rounded-xl bg-accentSoft">
+            <Icon glyph={glyph} color="accent" />
+          </View>
+          <View className="flex-1">
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {description}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import {P, match} from 'ts-pattern';
+
+import {useEntitlement, useHasPlan} from '@/hooks/entitlement';
+import {useCurrentDate} from '@/hooks/useCurrentDate';
+import {getGraceEndDate} from '@/models/entitlement';
+import {formatDate} from '@/models/formatting';
+
+import {RestorePurchasesRow} from '../components/RestorePurchasesRow';
+import {SettingsButton} from '../components/SettingsButton';
+import {SettingsGroup} from '../components/SettingsGroup';
+import {SettingsRow} from '../components/SettingsRow';
+
+export function SubscriptionSection() {
+  const navigation = useNavigation();
+  const {data: entitlement} = useEntitlement();
+  const hasPlan = useHasPlan();
+  const currentDate = useCurrentDate();
+
+  const statusText = match(entitlement)
+    .with(
+      {status: 'active', expiresAt: P.string},
+      ({expiresAt}) => `Active until ${formatDate(expiresAt, currentDate)}`,
+    )
+    .with(
+      {status: 'grace', expiresAt: P.string},
+      ({expiresAt}) =>
+        `Connect by ${formatDate(getGraceEndDate(expiresAt), currentDate)} to keep paid features`,
+    )
+    .with({status: 'expired'}, () => 'Your plan has ended. Your maps are safe.')
+    .otherwise(() => 'Not subscribed');
+
+  return (
+    <SettingsGroup label="Subscription">
+      <SettingsRow glyph={CreditCard} title="Status" caption={statusText} />
+      {!hasPlan && (
+        <SettingsButton
+          glyph={Sparkles}
+          title="Upgrade to Pinfolio Plus"
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      <RestorePurchasesRow />
+    </SettingsGroup>
+  );
+}
