@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'ensure-string',
   'entities',
   'fast-check',
   'jotai',
