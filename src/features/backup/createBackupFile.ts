@@ -1,0 +1,111 @@
+import dayjs from 'dayjs';
+
+import {createExportPath} from '@/features/export/exportFiles';
+import {getImagePath} from '@/features/images/imagePaths';
+import type {BackupSummary} from '@/models/backup';
+import type {DocumentService} from '@/services/DocumentService';
+import type {OutgoingFile} from '@/services/ShareService';
+import type {ZipService} from '@/services/ZipService';
+
+import {
+  IMAGE_DIRECTORY_NAME,
+  getDistinctImages,
+  getImageEntryPath,
+  sumSizeBytes,
+} from './backupFormat';
+import {
+  type BackupStorage,
+  type OperationControls,
+  deleteTemporaryPath,
+  processImages,
+  recordBackup,
+} from './operation';
+import {runWithSnapshot, verifyImages} from './snapshot';
+
+export interface BackupFileDependencies extends BackupStorage {
+  zip: ZipService;
+}
+
+export interface BackupFile extends OutgoingFile, BackupSummary {
+  fileName: string;
+  sizeBytes: number;
+}
+
+/** Writes the zip among the exports, from where it can be saved or shared. */
+export function createBackupFile(
+  dependencies: BackupFileDependencies,
+  controls: OperationControls,
+): Promise<BackupFile> {
+  const {notebook, files, zip} = dependencies;
+  return runWithSnapshot(dependencies, controls, async snapshot => {
+    const {directory, dataPath, counts, missingImageCount} = snapshot;
+    const images = getDistinctImages(snapshot.images);
+    const contentSizeBytes =
+      (await files.getFileSize(dataPath)) + sumSizeBytes(images);
+    // Once for the staged copies and once for the archive.
+    await notebook.imageStore.assertFreeSpace(2 * contentSizeBytes);
+
+    await verifyImages(files, images, controls);
+    await files.createDirectory(`${directory}/${IMAGE_DIRECTORY_NAME}`);
+    await processImages(
+      images,
+      {...controls, step: 'copying', totalCount: counts.imageCount},
+      image =>
+        files.copyFile(
+          getImagePath(files, image.relativePath),
+          `${directory}/${getImageEntryPath(image.sha256)}`,
+        ),
+    );
+
+    controls.onProgress({step: 'archiving'});
+    const fileName = `Pinfolio-${dayjs(notebook.getTimestamp()).format('YYYY-MM-DD-HHmm')}.zip`;
+    const path = await createExportPath(files, fileName);
+    try {
+      await zip.createArchive(directory, path, controls.signal);
+      await verifyArchive(zip, path, contentSizeBytes);
+      const sizeBytes = await files.getFileSize(path);
+      return {
+        path,
+        fileName,
+        mimeType: 'application/zip',
+        sizeBytes,
+        counts,
+        missingImageCount,
+      };
+    } catch (error) {
+      await deleteTemporaryPath(files, path);
+      throw error;
+    }
+  });
+}
+
+/** Only "Save as" counts as the last backup, because a share does not prove delivery. */
+export async function saveBackupFile(
+  {notebook, documents}: BackupStorage & {documents: DocumentService},
+  file: BackupFile,
+): Promise<'saved' | 'cancelled'> {
+  const result = await documents.saveDocument(file);
+  if (result === 'saved') {
+    await recordBackup(notebook, {
+      kind: 'localFile',
+      status: 'done',
+      sizeBytes: file.sizeBytes,
+    });
+  }
+  return result;
+}
+
+/** The iOS archiver skips an entry that it fails to write, and still succeeds. */
+async function verifyArchive(
+  zip: ZipService,
+  path: string,
+  expectedSizeBytes: number,
+): Promise<void> {
+  const entries = await zip.listEntries(path);
+  const sizeBytes = sumSizeBytes(entries.filter(entry => !entry.isDirectory));
+  if (sizeBytes !== expectedSizeBytes) {
+    throw new Error(
+      `Archive entries total ${sizeBytes} bytes; expected ${expectedSizeBytes}`,
+    );
+  }
+}

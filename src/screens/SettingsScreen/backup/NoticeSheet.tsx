@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactNode} from 'react';
+
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {ButtonPair} from '@/components/ButtonPair';
+import type {LabeledAction} from '@/components/LabeledAction';
+import {Sheet} from '@/components/Sheet';
+import {useAnnouncement} from '@/components/useAnnouncement';
+
+import {SheetIcon} from './SheetIcon';
+
+const GLYPHS = {
+  accent: CloudDownload,
+  error: CircleAlert,
+  warning: TriangleAlert,
+};
+
+interface NoticeSheetProps {
+  tone: keyof typeof GLYPHS;
+  title: string;
+  message: string;
+  action?: LabeledAction;
+  closeLabel?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function NoticeSheet({
+  tone,
+  title,
+  message,
+  action,
+  closeLabel = 'Close',
+  onClose,
+  children,
+}: NoticeSheetProps) {
+  useAnnouncement(title);
+  const closeButton = (
+    <Button variant="secondary" label={closeLabel} onPress={onClose} />
+  );
+
+  return (
+    <Sheet
+      title={title}
+      titleAccessory={<SheetIcon glyph={GLYPHS[tone]} tone={tone} />}
+      onDismiss={onClose}
+      footer={
+        action ? (
+          <ButtonPair
+            secondary={closeButton}
+            primary={<Button {...action} />}
+          />
+        ) : (
+          closeButton
+        )
+      }>
+      <AppText color="textSecondary">{message}</AppText>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import type {CloudBackup} from '@/api/backups';
+import {Banner} from '@/components/Banner';
+import {useRecentlyDeleted} from '@/hooks/recentlyDeleted';
+import {useCurrentDate} from '@/hooks/useCurrentDate';
+
+import {BackupDescription} from './BackupDescription';
+import {CloudRestoreDialog} from './CloudRestoreDialog';
+import {NoticeSheet} from './NoticeSheet';
+import {formatBackupTime} from './messages';
+
+interface RestoreOfferSheetProps {
+  backup: CloudBackup;
+  onClose: () => void;
+}
+
+export function RestoreOfferSheet({backup, onClose}: RestoreOfferSheetProps) {
+  const currentDate = useCurrentDate();
+  const {data: deletedItems = []} = useRecentlyDeleted();
+  const [isAccepted, setIsAccepted] = useState(false);
+
+  if (isAccepted) {
+    return <CloudRestoreDialog backup={backup} onClose={onClose} />;
+  }
+  return (
+    <NoticeSheet
+      tone="accent"
+      title="Restore your latest backup?"
+      message="Bring your maps, markers and photos to this phone."
+      action={{label: 'Restore my maps', onPress: () => setIsAccepted(true)}}
+      closeLabel="Not now"
+      onClose={onClose}>
+      <View accessible className="rounded-xl border border-divider">
+        <BackupDescription
+          title={formatBackupTime(backup.createdAt, currentDate)}
+          counts={backup}
+          sizeBytes={backup.sizeBytes}
+        />
+      </View>
+      {deletedItems.length > 0 && (
+        <Banner tone="warning" message="Restoring empties Recently deleted." />
+      )}
+    </NoticeSheet>
+  );
+}
