@@ -8,6 +8,7 @@ import {useMarker} from '@/hooks/markers';
 import type {RouteProps} from '@/routes/routes';
 
 import {ImagePager} from './components/ImagePager';
+import {ShareImageButton} from './components/ShareImageButton';
 
 export function ImageViewerScreen({
   navigation,
@@ -17,12 +18,12 @@ export function ImageViewerScreen({
   const [imageId, setImageId] = useState(route.params.imageId);
   const images = marker?.images ?? [];
   const index = images.findIndex(({id}) => id === imageId);
-  const hasImage = index >= 0;
+  const image = images[index];
 
   return (
     <Screen className="bg-black">
       <LightStatusBar />
-      {hasImage && (
+      {image && (
         <ImagePager
           images={images}
           index={index}
@@ -34,9 +35,12 @@ export function ImageViewerScreen({
         <TopBar
           dismissKind="close"
           color="white"
-          title={hasImage ? `${index + 1} of ${images.length}` : undefined}
-          onDismiss={navigation.goBack}
-        />
+          title={image ? `${index + 1} of ${images.length}` : undefined}
+          onDismiss={navigation.goBack}>
+          {marker && image && (
+            <ShareImageButton image={image} markerTitle={marker.title} />
+          )}
+        </TopBar>
       </View>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export {ShareMapSheet} from './ShareMapSheet';
