@@ -5,8 +5,8 @@ import {
   listMarkers,
 } from '@/database/markerRepository';
 import {updatePreferencesRow} from '@/database/preferencesRepository';
-import {createMapBook} from '@/features/notebook/mapBooks';
-import {createMarker} from '@/features/notebook/markers';
+import {createMapBook, deleteMapBook} from '@/features/notebook/mapBooks';
+import {createMarker, deleteMarkers} from '@/features/notebook/markers';
 import {type Notebook, openNotebook} from '@/features/notebook/notebook';
 import type {MapBook, MapBookSummary} from '@/models/mapBook';
 import type {MapBookFields} from '@/models/mapBookForm';
@@ -85,6 +85,24 @@ export function seedMarkers(
         await insertMarkerRows(transaction, mapId, fields, getTimestamp());
       }
     }),
+  );
+}
+
+/** Moves a seeded map to Recently deleted. */
+export function seedDeletedMapBook(
+  services: FakeServices,
+  mapId: string,
+): Promise<void> {
+  return runWithNotebook(services, notebook => deleteMapBook(notebook, mapId));
+}
+
+/** Moves seeded markers to Recently deleted. */
+export function seedDeletedMarkers(
+  services: FakeServices,
+  markerIds: string[],
+): Promise<void> {
+  return runWithNotebook(services, notebook =>
+    deleteMarkers(notebook, markerIds),
   );
 }
 

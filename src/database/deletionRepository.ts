@@ -23,7 +23,7 @@ import {
 
 const COPIED_MAP_BOOK_COLUMNS =
   'id, name, purpose, colour, created_at, updated_at';
-const COPIED_MARKER_COLUMNS = `${FIELD_COLUMNS},
+const COPIED_MARKER_COLUMNS = `${FIELD_COLUMNS}, insertion_order,
   id, map_id, created_at, updated_at, image_count, cover_image_path`;
 const COPIED_IMAGE_COLUMNS = `id, marker_id, relative_path, width, height,
   size_bytes, sha256, sort_index, created_at`;
@@ -70,22 +70,25 @@ export async function restoreMapBookRows(
   if ((await findMapBook(transaction, mapId)) !== null) {
     return;
   }
-  const markers = await extractDeletedMarkers(
-    transaction,
-    'deleted_with_map_id',
-    [mapId],
-  );
   const mapBooks = await transaction.selectRows<MapBook>(
-    `DELETE FROM deleted_map_books WHERE id = ?
-     RETURNING id, name, purpose, colour,
-       created_at AS createdAt, updated_at AS updatedAt`,
+    `SELECT id, name, purpose, colour,
+       created_at AS createdAt, updated_at AS updatedAt
+     FROM deleted_map_books WHERE id = ?`,
     [mapId],
   );
   if (mapBooks.length === 0) {
     throw new NotFoundError(`No deleted MapBook has id ${mapId}`);
   }
   await insertMapBooks(transaction, mapBooks, timestamp);
-  await insertMarkers(transaction, markers, timestamp);
+  const markers = await transaction.selectRows<{id: string}>(
+    'SELECT id FROM deleted_markers WHERE deleted_with_map_id = ?',
+    [mapId],
+  );
+  const markerIds = markers.map(marker => marker.id);
+  await moveFromDeletedMarkers(transaction, markerIds, mapId, timestamp);
+  await transaction.execute('DELETE FROM deleted_map_books WHERE id = ?', [
+    mapId,
+  ]);
 }
 
 /**
@@ -98,12 +101,7 @@ export async function restoreMarkerRows(
   mapId: string | undefined,
   timestamp: string,
 ): Promise<void> {
-  const markers = await extractDeletedMarkers(transaction, 'id', markerIds);
-  await insertMarkers(
-    transaction,
-    markers.map(marker => ({...marker, mapId: mapId ?? marker.mapId})),
-    timestamp,
-  );
+  await moveFromDeletedMarkers(transaction, markerIds, mapId, timestamp);
   const [purgedMarker] = await transaction.selectRows<{id: string}>(
     `SELECT value AS id FROM json_each(?)
      WHERE NOT EXISTS (SELECT 1 FROM markers WHERE markers.id = value)`,
@@ -125,7 +123,7 @@ async function copyToDeletedMarkers(
     `INSERT INTO deleted_markers (${COPIED_MARKER_COLUMNS},
        tags, map_name, deleted_with_map_id, deleted_at)
      SELECT ${COPIED_MARKER_COLUMNS}, ${TAGS_SUBQUERY}, ${MAP_NAME_SUBQUERY}, ?, ?
-     FROM markers WHERE id ${IN_JSON_ARRAY} ORDER BY rowid`,
+     FROM markers WHERE id ${IN_JSON_ARRAY} ORDER BY insertion_order`,
     [deletedWithMapId, timestamp, JSON.stringify(markerIds)],
   );
   await transaction.execute(
@@ -136,23 +134,35 @@ async function copyToDeletedMarkers(
   );
 }
 
-/** Removes and returns the deleted markers whose `column` is one of `ids`. */
-async function extractDeletedMarkers(
+async function moveFromDeletedMarkers(
   transaction: Transaction,
-  column: 'id' | 'deleted_with_map_id',
-  ids: readonly string[],
-): Promise<MarkerWithImages[]> {
-  const fromClause = `FROM deleted_markers WHERE ${column} ${IN_JSON_ARRAY}`;
-  const parameters = [JSON.stringify(ids)];
+  markerIds: readonly string[],
+  mapId: string | undefined,
+  timestamp: string,
+): Promise<void> {
+  const idsJson = JSON.stringify(markerIds);
   const rows = await transaction.selectRows<MarkerRow>(
-    `SELECT ${MARKER_COLUMNS}, tags ${fromClause} ORDER BY rowid`,
-    parameters,
+    `SELECT ${MARKER_COLUMNS}, tags FROM deleted_markers WHERE id ${IN_JSON_ARRAY}`,
+    [idsJson],
   );
   const images = await transaction.selectRows<MarkerImage>(
     `SELECT ${IMAGE_COLUMNS} FROM deleted_marker_images
-     WHERE marker_id IN (SELECT id ${fromClause}) ORDER BY marker_id, sort_index`,
-    parameters,
+     WHERE marker_id ${IN_JSON_ARRAY} ORDER BY marker_id, sort_index`,
+    [idsJson],
   );
-  await transaction.execute(`DELETE ${fromClause}`, parameters);
-  return attachImages(rows.map(parseMarkerRow), images);
+  const markers = rows.map(row => ({
+    ...parseMarkerRow(row),
+    mapId: mapId ?? row.mapId,
+  }));
+  await insertMarkers(transaction, attachImages(markers, images), timestamp);
+  await transaction.execute(
+    `UPDATE markers SET insertion_order = deleted.insertion_order
+     FROM deleted_markers AS deleted
+     WHERE deleted.id = markers.id AND deleted.id ${IN_JSON_ARRAY}`,
+    [idsJson],
+  );
+  await transaction.execute(
+    `DELETE FROM deleted_markers WHERE id ${IN_JSON_ARRAY}`,
+    [idsJson],
+  );
 }

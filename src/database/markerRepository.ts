@@ -30,7 +30,8 @@ export async function listMarkers(
   mapId: string,
 ): Promise<Marker[]> {
   const rows = await reader.selectRows<MarkerRow>(
-    `${SELECT_MARKERS} WHERE map_id = ? ORDER BY created_at DESC, rowid DESC`,
+    `${SELECT_MARKERS} WHERE map_id = ?
+     ORDER BY created_at DESC, insertion_order DESC`,
     [mapId],
   );
   return rows.map(parseMarkerRow);
@@ -55,7 +56,8 @@ export async function findMarkersWithImages(
   markerIds: readonly string[],
 ): Promise<MarkerWithImages[]> {
   const rows = await transaction.selectRows<MarkerRow>(
-    `${SELECT_MARKERS} WHERE id ${IN_JSON_ARRAY} ORDER BY created_at, rowid`,
+    `${SELECT_MARKERS} WHERE id ${IN_JSON_ARRAY}
+     ORDER BY created_at, insertion_order`,
     [JSON.stringify(markerIds)],
   );
   return attachImages(

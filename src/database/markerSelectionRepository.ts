@@ -21,20 +21,26 @@ export async function moveMarkerRows(
   mapId: string,
   timestamp: string,
 ): Promise<void> {
-  const rows = await transaction.selectRows<{id: string}>(
-    `SELECT id FROM markers WHERE id ${IN_JSON_ARRAY} AND map_id <> ?`,
+  const rows = await transaction.selectRows<{
+    insertionOrder: number;
+    sourceMapId: string;
+  }>(
+    `SELECT insertion_order AS insertionOrder, map_id AS sourceMapId
+     FROM markers WHERE id ${IN_JSON_ARRAY} AND map_id <> ?`,
     [JSON.stringify(markerIds), mapId],
   );
-  const movedIds = rows.map(row => row.id);
   await assertMarkerCapacity(
     transaction,
-    movedIds.map(() => mapId),
+    rows.map(() => mapId),
   );
-  await setParentMapsUpdatedAt(transaction, movedIds, timestamp);
-  await setMapBookUpdatedAt(transaction, mapId, timestamp);
+  for (const id of new Set([mapId, ...rows.map(row => row.sourceMapId)])) {
+    await setMapBookUpdatedAt(transaction, id, timestamp);
+  }
+  // Updating by primary key avoids a second pass over the index of random ids.
   await transaction.execute(
-    `UPDATE markers SET map_id = ?, updated_at = ? WHERE id ${IN_JSON_ARRAY}`,
-    [mapId, timestamp, JSON.stringify(movedIds)],
+    `UPDATE markers SET map_id = ?, updated_at = ?
+     WHERE insertion_order ${IN_JSON_ARRAY}`,
+    [mapId, timestamp, JSON.stringify(rows.map(row => row.insertionOrder))],
   );
 }
 

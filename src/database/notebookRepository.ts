@@ -9,6 +9,7 @@ import {
   type Transaction,
   selectCount,
 } from './database';
+import {purgeAllDeletedRows} from './deletedItemRepository';
 import {listMapBooks} from './mapBookRepository';
 import {listMarkersWithImages} from './markerRepository';
 import {listTags} from './tagRepository';
@@ -71,6 +72,5 @@ export async function deleteNotebookRows(
   transaction: Transaction,
 ): Promise<void> {
   await transaction.execute('DELETE FROM map_books');
-  await transaction.execute('DELETE FROM deleted_markers');
-  await transaction.execute('DELETE FROM deleted_map_books');
+  await purgeAllDeletedRows(transaction);
 }

@@ -38,10 +38,13 @@ it('lists the markers of a map without a full scan', async () => {
   );
 });
 
-it('looks up file references by index', async () => {
-  const plan = await getQueryPlan(reader =>
-    filterUnreferencedPaths(reader, ['path']),
-  );
+it.each(['marker_images', 'deleted_marker_images', 'marker_draft_images'])(
+  'looks up file references in %s by index',
+  async table => {
+    const plan = await getQueryPlan(reader =>
+      filterUnreferencedPaths(reader, ['path']),
+    );
 
-  expect(plan).toContain('SEARCH marker_images USING COVERING INDEX');
-});
+    expect(plan).toContain(`SEARCH ${table} USING COVERING INDEX`);
+  },
+);

@@ -11,7 +11,9 @@ import {createDataProviders} from '../../test/renderDataHook';
 import {
   failDatabaseStatements,
   listImageFiles,
+  seedDeletedMapBook,
   seedMapBook,
+  seedMarker,
   seedOrphanFile,
 } from '../../test/seed';
 import {useMapBooks} from './mapBooks';
@@ -37,6 +39,18 @@ it('shows the existing data when a failed open is retried', async () => {
 it('removes orphan image files at launch', async () => {
   const services = createFakeServices();
   await seedOrphanFile(services);
+
+  await render(<FirstMapName />, {wrapper: createDataProviders(services)});
+
+  await waitFor(async () => expect(await listImageFiles(services)).toEqual([]));
+});
+
+it('purges expired items at launch', async () => {
+  const services = createFakeServices();
+  const {id: mapId} = await seedMapBook(services);
+  await seedMarker(services, mapId, {imageCount: 1});
+  await seedDeletedMapBook(services, mapId);
+  services.clock.setCurrentDate(new Date('2026-05-31T12:00:00Z'));
 
   await render(<FirstMapName />, {wrapper: createDataProviders(services)});
 

@@ -16,7 +16,12 @@ async function renderWithLastMap() {
     deleteMapBook: useDeleteMapBook().mutateAsync,
   }));
   await waitFor(() =>
-    expect(result.current.preferences).toEqual({units: 'km', lastMapId: mapId}),
+    expect(result.current.preferences).toEqual({
+      units: 'km',
+      markerSort: 'newest',
+      mapType: 'standard',
+      lastMapId: mapId,
+    }),
   );
   return {result, mapId};
 }
@@ -27,7 +32,12 @@ it('changes only the given preference', async () => {
   await act(() => result.current.updatePreferences({units: 'mi'}));
 
   await waitFor(() =>
-    expect(result.current.preferences).toEqual({units: 'mi', lastMapId: mapId}),
+    expect(result.current.preferences).toEqual({
+      units: 'mi',
+      markerSort: 'newest',
+      mapType: 'standard',
+      lastMapId: mapId,
+    }),
   );
 });
 
@@ -46,3 +56,16 @@ it('stores null for a lastMapId whose map does not exist', async () => {
 
   await waitFor(() => expect(result.current.preferences?.lastMapId).toBeNull());
 });
+
+it.each([{markerSort: 'distance'}, {mapType: 'terrain'}] as const)(
+  'stores %j',
+  async changes => {
+    const {result} = await renderWithLastMap();
+
+    await act(() => result.current.updatePreferences(changes));
+
+    await waitFor(() =>
+      expect(result.current.preferences).toMatchObject(changes),
+    );
+  },
+);

@@ -10,8 +10,11 @@ export const CREATE_NOTEBOOK = [
 
   // `note` is last, so that reading the other columns skips its overflow pages.
   // `image_count` and `cover_image_path` save lists two lookups for each marker.
+  // `insertion_order` breaks ties in `created_at`. AUTOINCREMENT keeps a deleted
+  // marker's value free, so that a restore returns it to the same list index.
   `CREATE TABLE markers (
-    id TEXT PRIMARY KEY,
+    insertion_order INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
     map_id TEXT NOT NULL REFERENCES map_books (id) ON DELETE CASCADE,
     title TEXT NOT NULL,
     latitude REAL NOT NULL CHECK (latitude BETWEEN -90 AND 90),

@@ -16,6 +16,7 @@ export const CREATE_RECENTLY_DELETED = [
   // `tags` is a JSON array of display names.
   `CREATE TABLE deleted_markers (
     id TEXT PRIMARY KEY,
+    insertion_order INTEGER NOT NULL,
     map_id TEXT NOT NULL,
     map_name TEXT NOT NULL,
     deleted_with_map_id TEXT REFERENCES deleted_map_books (id) ON DELETE CASCADE,

@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 
 import {deleteMarker} from '@/features/notebook/markers';
+import {purgeDeletedItems} from '@/features/notebook/recentlyDeleted';
 
 import {
   readFakeImage,
@@ -100,8 +101,9 @@ it('removes a thumbnail with its image', async () => {
   const {notebook, imageStore, marker, relativePath} =
     await openNotebookWithImages();
   const uri = await imageStore.getThumbnailUri(relativePath);
-
   await deleteMarker(notebook, marker.id);
+
+  await purgeDeletedItems(notebook, [marker.id]);
 
   await waitFor(() => expect(() => readFakeImage(uri)).toThrow('ENOENT'));
 });

@@ -1,0 +1,230 @@
+import {findMarker} from '@/database/markerRepository';
+import {
+  getNotebookCounts,
+  loadNotebookContents,
+} from '@/database/notebookRepository';
+import {NotFoundError} from '@/models/errors';
+import type {Marker} from '@/models/marker';
+
+import {openTestNotebook} from '../../../test/openTestNotebook';
+import {
+  listImageFiles,
+  seedMapBook,
+  seedMapBooks,
+  seedMarker,
+  seedMarkers,
+} from '../../../test/seed';
+import {deleteMapBook} from './mapBooks';
+import {deleteMarker, deleteMarkers} from './markers';
+import type {Notebook} from './notebook';
+import {
+  loadRecentlyDeleted,
+  purgeAllDeletedItems,
+  purgeDeletedItems,
+  restoreMapBook,
+  restoreMarkers,
+} from './recentlyDeleted';
+import {searchNotebook} from './search';
+
+const THIRTY_DAYS_MS = 30 * 24 * 60 * 60 * 1000;
+
+async function openNotebookWithMarker() {
+  const context = await openTestNotebook();
+  const marker = await seedMarker(context.services, context.mapId, {
+    note: 'Good coffee',
+    phone: '0123',
+    website: 'https://example.org',
+    tags: ['Work', 'food'],
+    imageCount: 2,
+  });
+  return {...context, marker};
+}
+
+function restoreMarker(notebook: Notebook, markerId: string) {
+  return restoreMarkers(notebook, {markerIds: [markerId]});
+}
+
+describe.each([
+  {
+    kind: 'mapBook',
+    getId: (marker: Marker) => marker.mapId,
+    deleteItem: deleteMapBook,
+    restoreItem: restoreMapBook,
+  },
+  {
+    kind: 'marker',
+    getId: (marker: Marker) => marker.id,
+    deleteItem: deleteMarker,
+    restoreItem: restoreMarker,
+  },
+])('a deleted $kind', ({kind, getId, deleteItem, restoreItem}) => {
+  async function openWithDeletedItem() {
+    const context = await openNotebookWithMarker();
+    const id = getId(context.marker);
+    await deleteItem(context.notebook, id);
+    return {...context, id};
+  }
+
+  it('is listed as one item', async () => {
+    const {notebook, id} = await openWithDeletedItem();
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+      {kind, id, imageCount: 2, deletedAt: '2026-05-01T12:00:00.000Z'},
+    ]);
+  });
+
+  it('is absent from snapshots, tags, counts and search', async () => {
+    const {database} = await openWithDeletedItem();
+
+    expect(await loadNotebookContents(database)).toMatchObject({
+      markers: [],
+      tags: [],
+    });
+    expect(await getNotebookCounts(database)).toMatchObject({
+      markerCount: 0,
+      imageCount: 0,
+    });
+    expect((await searchNotebook(database, 'coffee')).markers).toEqual([]);
+  });
+
+  it('is restored with its image files until 30 days have passed', async () => {
+    const {services, notebook, database, imageStore, marker, id} =
+      await openWithDeletedItem();
+    services.clock.advanceTime(THIRTY_DAYS_MS - 1);
+    await loadRecentlyDeleted(notebook);
+    await imageStore.removeUnreferencedFiles();
+
+    await restoreItem(notebook, id);
+
+    expect(await findMarker(database, marker.id)).toEqual(marker);
+    expect(await listImageFiles(services)).toHaveLength(2);
+  });
+
+  it('can be restored twice without an error', async () => {
+    const {notebook, id} = await openWithDeletedItem();
+
+    await Promise.all([restoreItem(notebook, id), restoreItem(notebook, id)]);
+
+    expect(await loadRecentlyDeleted(notebook)).toEqual([]);
+  });
+
+  it('is purged with its files when the list is read after 30 days', async () => {
+    const {services, notebook, imageStore} = await openWithDeletedItem();
+    services.clock.advanceTime(THIRTY_DAYS_MS);
+
+    const items = await loadRecentlyDeleted(notebook);
+
+    await imageStore.close();
+    expect(items).toEqual([]);
+    expect(await listImageFiles(services)).toEqual([]);
+  });
+
+  it('loses its files when all items are purged', async () => {
+    const {services, notebook, imageStore} = await openWithDeletedItem();
+
+    await purgeAllDeletedItems(notebook);
+
+    await imageStore.close();
+    expect(await listImageFiles(services)).toEqual([]);
+  });
+
+  it('cannot be restored after it is purged', async () => {
+    const {notebook, id} = await openWithDeletedItem();
+
+    await purgeDeletedItems(notebook, [id]);
+
+    await expect(restoreItem(notebook, id)).rejects.toBeInstanceOf(
+      NotFoundError,
+    );
+  });
+});
+
+it('undoes a bulk deletion', async () => {
+  const {services, notebook, database, mapId} = await openNotebookWithMarker();
+  await seedMarkers(services, mapId, 50);
+  const contents = await loadNotebookContents(database);
+  const markerIds = contents.markers.slice(10, 30).map(marker => marker.id);
+  await deleteMarkers(notebook, markerIds);
+
+  await restoreMarkers(notebook, {markerIds});
+
+  expect(await loadNotebookContents(database)).toEqual(contents);
+});
+
+it('keeps a map deleted while 100 others exist', async () => {
+  const {services, notebook, mapId} = await openNotebookWithMarker();
+  await deleteMapBook(notebook, mapId);
+  await seedMapBooks(services, 100);
+
+  await expect(restoreMapBook(notebook, mapId)).rejects.toMatchObject({
+    limitName: 'mapBooks',
+  });
+
+  expect(await loadRecentlyDeleted(notebook)).toMatchObject([{markerCount: 1}]);
+});
+
+it('keeps a marker deleted while its map is full', async () => {
+  const {services, notebook, mapId, marker} = await openNotebookWithMarker();
+  await deleteMarker(notebook, marker.id);
+  await seedMarkers(services, mapId, 100);
+
+  await expect(restoreMarker(notebook, marker.id)).rejects.toMatchObject({
+    limitName: 'markers',
+  });
+
+  expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+    {mapStatus: 'full'},
+  ]);
+});
+
+describe('a marker that was deleted before its map', () => {
+  async function openWithBothDeleted() {
+    const context = await openNotebookWithMarker();
+    await deleteMarker(context.notebook, context.marker.id);
+    context.services.clock.advanceTime(1);
+    await deleteMapBook(context.notebook, context.mapId);
+    return context;
+  }
+
+  it('cannot be restored into the deleted map', async () => {
+    const {notebook, marker} = await openWithBothDeleted();
+
+    await expect(restoreMarker(notebook, marker.id)).rejects.toBeInstanceOf(
+      NotFoundError,
+    );
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+      {kind: 'mapBook'},
+      {mapStatus: 'deleted'},
+    ]);
+  });
+
+  it('stays deleted when the map is restored', async () => {
+    const {notebook, mapId} = await openWithBothDeleted();
+
+    await restoreMapBook(notebook, mapId);
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+      {mapStatus: 'available'},
+    ]);
+  });
+
+  it('keeps the name of the map after the map is purged', async () => {
+    const {notebook, mapId} = await openWithBothDeleted();
+
+    await purgeDeletedItems(notebook, [mapId]);
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+      {mapName: 'Tokyo coffee', mapStatus: 'purged'},
+    ]);
+  });
+
+  it('can be restored into another map', async () => {
+    const {services, notebook, database, marker} = await openWithBothDeleted();
+    const {id: mapId} = await seedMapBook(services);
+
+    await restoreMarkers(notebook, {markerIds: [marker.id], mapId});
+
+    expect(await findMarker(database, marker.id)).toEqual({...marker, mapId});
+  });
+});
