@@ -52,7 +52,7 @@ export function ResultSection({
           glyph={RouteOff}
           isError
           title="Route not available"
-          message="Try again, or get directions from another map app.">
+          message="Try again, or use another map app.">
           <ButtonPair
             secondary={
               <Button
