@@ -28,9 +28,8 @@ function fulfillStreetRoute(route: Route): Promise<void> {
 test('route', async ({app, page, captureScreenshot}) => {
   await app.open({data: 'everyday', settings: {location: 'slow'}});
   await openMarker(page);
-  const pendingRoute = new Promise<Route>(resolve =>
-    page.route(ROUTE_URL_PATTERN, resolve),
-  );
+  const pendingRoutes: Route[] = [];
+  await page.route(ROUTE_URL_PATTERN, route => pendingRoutes.push(route));
   await getButton(page, 'Route').click();
   await captureScreenshot('route-locating');
 
@@ -38,7 +37,7 @@ test('route', async ({app, page, captureScreenshot}) => {
   await expect(page.getByText('Finding a route…')).toBeVisible();
   await captureScreenshot('route-loading');
 
-  await fulfillStreetRoute(await pendingRoute);
+  await Promise.all(pendingRoutes.map(fulfillStreetRoute));
   await expect(page.getByText('1.7 km · Driving')).toBeVisible();
   await captureScreenshot('route');
 

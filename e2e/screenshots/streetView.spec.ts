@@ -18,14 +18,13 @@ test('street view', async ({app, page, captureScreenshot}) => {
   await getButton(page, 'Street View').click();
   await captureScreenshot('street-view-offline');
 
-  const pendingRoute = new Promise<Route>(resolve =>
-    page.route(METADATA_URL_PATTERN, resolve),
-  );
+  const pendingRoutes: Route[] = [];
+  await page.route(METADATA_URL_PATTERN, route => pendingRoutes.push(route));
   await app.updateSettings({isOffline: false});
   await captureScreenshot('street-view-loading');
 
-  await (await pendingRoute).continue();
-  await expect(page.getByText('Looking for Street View…')).toBeHidden();
+  await Promise.all(pendingRoutes.map(route => route.continue()));
+  await expect(page.getByText('Stand-in panorama')).toBeVisible();
   await captureScreenshot('street-view');
 
   await page.route(METADATA_URL_PATTERN, route =>
