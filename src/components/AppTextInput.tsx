@@ -1,14 +1,17 @@
 import clsx from 'clsx';
-import type {ComponentPropsWithRef} from 'react';
+import {type ComponentPropsWithRef, useContext} from 'react';
 import {TextInput} from 'react-native';
 
 import {useThemeColors} from '@/theme/useThemeColors';
+
+import {IsCoveredContext} from './IsCoveredContext';
 
 export type AppTextInputProps = ComponentPropsWithRef<typeof TextInput>;
 
 /** A borderless input in the app's font and colors. */
 export function AppTextInput({className, ...inputProps}: AppTextInputProps) {
   const colors = useThemeColors();
+  const isCovered = useContext(IsCoveredContext);
 
   return (
     <TextInput
@@ -21,6 +24,7 @@ export function AppTextInput({className, ...inputProps}: AppTextInputProps) {
         className,
       )}
       {...inputProps}
+      {...(isCovered && {autoFocus: false, readOnly: true})}
     />
   );
 }

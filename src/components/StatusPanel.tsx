@@ -11,6 +11,7 @@ interface StatusPanelProps {
   title: string;
   message: string;
   action?: LabeledAction;
+  secondaryAction?: LabeledAction;
 }
 
 /** Fills its parent with an empty, error or offline state. */
@@ -19,6 +20,7 @@ export function StatusPanel({
   title,
   message,
   action,
+  secondaryAction,
 }: StatusPanelProps) {
   return (
     <ScrollView
@@ -36,6 +38,14 @@ export function StatusPanel({
         {message}
       </AppText>
       {action && <Button {...action} className="mt-6 min-w-[180px]" />}
+      {secondaryAction && (
+        <Button
+          {...secondaryAction}
+          variant="text"
+          size="compact"
+          className="mt-2"
+        />
+      )}
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useEffectEvent} from 'react';
 import {BackHandler} from 'react-native';
 
+import {IsCoveredContext} from './IsCoveredContext';
 import {OverlayContext} from './OverlayContext';
 
 /**
@@ -11,13 +12,14 @@ import {OverlayContext} from './OverlayContext';
 export function useOverlay(onDismiss: () => void): void {
   const registerOverlay = useContext(OverlayContext);
   const navigation = useContext(NavigationContext);
+  const isCovered = useContext(IsCoveredContext);
   if (registerOverlay === null) {
     throw new Error("useOverlay must be rendered in a Screen's overlay prop");
   }
 
   const handleBackPress = useEffectEvent(() => {
     const isBelowAnotherScreen = navigation?.isFocused() === false;
-    if (isBelowAnotherScreen) {
+    if (isBelowAnotherScreen || isCovered) {
       return false;
     }
     onDismiss();
