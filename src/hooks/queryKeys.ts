@@ -42,6 +42,9 @@ export const queryKeys = {
   lockSettings: ['database', 'lockSettings'],
   biometryKind: ['biometryKind'],
   billingProduct: ['billingProduct'],
+  knownLocation: ['knownLocation'],
+  importDestinations: [...AGGREGATES, 'importDestinations'],
+  importFile: (documentPath: string): string[] => ['importFile', documentPath],
   cloudBackups: (userId: string): string[] => ['cloudBackups', userId],
   route: (origin: string, destination: string): string[] => [
     'route',

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import {deleteExportedFiles} from '@/features/export/exportFiles';
 import {useEntitlement} from '@/hooks/entitlement';
+import {useIncomingDocuments} from '@/hooks/importDocuments';
 import {useAccountSync} from '@/hooks/useAccountSync';
 import {useServices} from '@/services/ServicesContext';
 
@@ -9,6 +10,7 @@ import {useServices} from '@/services/ServicesContext';
 export function BackgroundTasks() {
   const {files} = useServices();
   useAccountSync();
+  useIncomingDocuments();
   // Loads the plan ahead of Settings, so that it never shows a subscriber the free plan first.
   useEntitlement();
 
