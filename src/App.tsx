@@ -4,15 +4,16 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {Provider as AtomProvider} from 'jotai';
 import {useState} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
-import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 
 import {AppFailure} from '@/components/AppFailure';
+import {ThemedStatusBar} from '@/components/ThemedStatusBar';
 import {ToastHost} from '@/components/ToastHost';
 import {DatabaseProvider} from '@/hooks/DatabaseProvider';
 import {createQueryClient} from '@/hooks/createQueryClient';
 import {Navigator} from '@/navigation/Navigator';
+import {LockGate} from '@/screens/LockScreen';
 import type {Services} from '@/services/Services';
 import {ServicesContext} from '@/services/ServicesContext';
 
@@ -22,20 +23,21 @@ interface AppProps {
 
 export function App({services}: AppProps) {
   const [queryClient] = useState(createQueryClient);
-  const isDark = useColorScheme() === 'dark';
 
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <services.SafeAreaProvider>
           <KeyboardProvider>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <ThemedStatusBar />
             <ErrorBoundary FallbackComponent={RenderErrorFallback}>
               <QueryClientProvider client={queryClient}>
                 <AtomProvider>
                   <DatabaseProvider>
-                    <Navigator />
-                    <ToastHost />
+                    <LockGate>
+                      <Navigator />
+                      <ToastHost />
+                    </LockGate>
                   </DatabaseProvider>
                 </AtomProvider>
               </QueryClientProvider>

@@ -15,7 +15,7 @@ import {
   signIn,
   signOut,
 } from '@/features/account/session';
-import type {Account, Session} from '@/models/account';
+import type {Session} from '@/models/account';
 import {useServices} from '@/services/ServicesContext';
 
 import {useNotebook} from './DatabaseProvider';
@@ -39,11 +39,13 @@ export function useRequestSignInCode(): UseMutationResult<
   return useMutation({mutationFn: email => requestSignInCode(api, {email})});
 }
 
-export function useSignIn(): UseMutationResult<
-  Account,
+export type SignInMutation = UseMutationResult<
+  unknown,
   Error,
   {email: string; code: string}
-> {
+>;
+
+export function useSignIn(): SignInMutation {
   return useSessionMutation((dependencies, {email, code}) =>
     signIn(dependencies, email, code),
   );
@@ -58,7 +60,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
 }
 
 /** The mutation settles after `useSession` has the new session. */
-function useSessionMutation<Result, Variables>(
+export function useSessionMutation<Result, Variables>(
   changeSession: (
     dependencies: SessionDependencies,
     variables: Variables,

@@ -40,11 +40,22 @@ export async function readSession({
 }
 
 export async function signIn(
-  {api, notebook, secureStorage}: SessionDependencies,
+  dependencies: SessionDependencies,
   email: string,
   code: string,
 ): Promise<Account> {
-  const {token, userId} = await verifySignInCode(api, {email, code});
+  const {token, userId} = await verifySignInCode(dependencies.api, {
+    email,
+    code,
+  });
+  return storeSession(dependencies, {userId, email, token});
+}
+
+/** Links the account to this phone, in place of any other. */
+export async function storeSession(
+  {notebook, secureStorage}: SessionStorage,
+  {userId, email, token}: {userId: string; email: string; token: string},
+): Promise<Account> {
   const account = {userId, email, signedInAt: notebook.getTimestamp()};
   // In this order, an interruption never pairs one account with another's token.
   await secureStorage.deleteItem('sessionToken');
@@ -62,10 +73,14 @@ export async function signOut(
   const token = await readSessionToken(dependencies).catch(() => null);
   await unlinkAccount(dependencies);
   if (token !== null) {
-    revokeToken(dependencies.api, token).catch(error =>
-      console.warn('Failed to revoke the session token', error),
-    );
+    revokeTokenInBackground(dependencies.api, token);
   }
+}
+
+export function revokeTokenInBackground(api: ApiClient, token: string): void {
+  revokeToken(api, token).catch(error =>
+    console.warn('Failed to revoke the session token', error),
+  );
 }
 
 /** Deletes the server's data. The notebook on the phone is unchanged. */

@@ -1,7 +1,9 @@
 import clsx from 'clsx';
+import {useContext} from 'react';
 import {TextInput, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
+import {IsCoveredContext} from '@/components/IsCoveredContext';
 import {SIGN_IN_CODE_LENGTH, normalizeSignInCode} from '@/models/signInForm';
 
 interface CodeInputProps {
@@ -12,6 +14,8 @@ interface CodeInputProps {
 
 /** One input lies over the boxes, so that paste and autofill work. */
 export function CodeInput({code, isInvalid, onChangeCode}: CodeInputProps) {
+  const isCovered = useContext(IsCoveredContext);
+
   function getBorderClasses(index: number): string {
     if (isInvalid) {
       return 'border border-error';
@@ -41,7 +45,8 @@ export function CodeInput({code, isInvalid, onChangeCode}: CodeInputProps) {
         onChangeText={text => onChangeCode(normalizeSignInCode(text))}
         inputMode="numeric"
         autoComplete="one-time-code"
-        autoFocus
+        autoFocus={!isCovered}
+        readOnly={isCovered}
         caretHidden
         // iOS delivers no touches to a view whose opacity is 0.01 or less.
         className="absolute inset-0 text-transparent opacity-[0.02]"

@@ -5,8 +5,7 @@ import {hasErrorCode} from '@/api/errors';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {FieldError} from '@/components/FieldError';
-import {useSignIn} from '@/hooks/session';
-import type {Account} from '@/models/account';
+import type {SignInMutation} from '@/hooks/session';
 import {SIGN_IN_CODE_LENGTH} from '@/models/signInForm';
 
 import {CodeInput} from './CodeInput';
@@ -18,19 +17,20 @@ interface CodeStepProps {
   sentCode: SentCode;
   displayedEmail: string;
   codeRequest: CodeRequest;
+  signIn: SignInMutation;
   /** Omitted where the address is fixed. */
   onChangeEmail?: () => void;
-  onSignedIn: (account: Account) => void;
+  onSignedIn?: () => void;
 }
 
 export function CodeStep({
   sentCode,
   displayedEmail,
   codeRequest,
+  signIn,
   onChangeEmail,
   onSignedIn,
 }: CodeStepProps) {
-  const signIn = useSignIn();
   const [code, setCode] = useState('');
   const isCodeRejected = hasErrorCode(signIn.error, 'invalid_code');
 

@@ -1,3 +1,5 @@
+import {useSignIn} from '@/hooks/session';
+
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {useCodeRequest} from './useCodeRequest';
@@ -16,7 +18,13 @@ export function SignInForm({
   onSignedIn,
 }: SignInFormProps) {
   const codeRequest = useCodeRequest();
+  const signIn = useSignIn();
   const {sentCode} = codeRequest;
+
+  function changeEmail() {
+    signIn.reset();
+    codeRequest.discardSentCode();
+  }
 
   if (sentCode === null) {
     return (
@@ -32,7 +40,8 @@ export function SignInForm({
       sentCode={sentCode}
       displayedEmail={sentCode.email}
       codeRequest={codeRequest}
-      onChangeEmail={codeRequest.discardSentCode}
+      signIn={signIn}
+      onChangeEmail={changeEmail}
       onSignedIn={onSignedIn}
     />
   );

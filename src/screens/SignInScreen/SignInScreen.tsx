@@ -1,8 +1,12 @@
+import {useState} from 'react';
+
 import {KeyboardAvoidingArea} from '@/components/KeyboardAvoidingArea';
 import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
+import {useIsLockEnabled} from '@/hooks/lock';
 import {useSession} from '@/hooks/session';
 import {useShowToast} from '@/hooks/useShowToast';
+import {PasscodePrompt} from '@/modals/PasscodePrompt';
 import {SignInForm} from '@/modals/SignInForm';
 import type {RouteProps} from '@/routes/routes';
 
@@ -12,12 +16,26 @@ const EXPIRED_NOTICE =
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {data: session, isPending} = useSession();
   const showToast = useShowToast();
+  const isLockEnabled = useIsLockEnabled();
+  const [isPasscodeVerified, setIsPasscodeVerified] = useState(false);
 
   function finishSignIn() {
     showToast('Signed in');
     navigation.goBack();
   }
 
+  // The linked account can remove the lock. Even the same address can sign in to a new account.
+  if (isLockEnabled && !isPasscodeVerified) {
+    return (
+      <Screen>
+        <PasscodePrompt
+          reason="Confirm it’s you to sign in"
+          onVerified={() => setIsPasscodeVerified(true)}
+          onClose={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <KeyboardAvoidingArea>

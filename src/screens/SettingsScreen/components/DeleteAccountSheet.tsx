@@ -5,6 +5,13 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useDeleteAccount} from '@/hooks/session';
 import {useShowToast} from '@/hooks/useShowToast';
 
+import {useUnlinkMessage} from '../useUnlinkMessage';
+
+const CONSEQUENCES = [
+  'Your cloud backups and the link to your Pinfolio Plus plan will be deleted with it. Your maps stay on this phone. This can’t be undone.',
+  'Deleting your account doesn’t cancel a subscription. Cancel it in the store where you bought it.',
+].join('\n\n');
+
 interface DeleteAccountSheetProps {
   onClose: () => void;
 }
@@ -13,6 +20,7 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
   const navigation = useNavigation();
   const deleteAccount = useDeleteAccount();
   const showToast = useShowToast();
+  const message = useUnlinkMessage(CONSEQUENCES);
 
   function confirmDelete() {
     deleteAccount.mutate(undefined, {
@@ -34,7 +42,7 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message="Everything Pinfolio stores online for you will be deleted. Your maps stay on this phone. This can’t be undone."
+      message={message}
       confirmLabel="Delete account"
       isBusy={deleteAccount.isPending}
       errorMessage={

@@ -2,6 +2,8 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useSignOut} from '@/hooks/session';
 import {useShowToast} from '@/hooks/useShowToast';
 
+import {useUnlinkMessage} from '../useUnlinkMessage';
+
 interface SignOutSheetProps {
   onClose: () => void;
 }
@@ -9,6 +11,7 @@ interface SignOutSheetProps {
 export function SignOutSheet({onClose}: SignOutSheetProps) {
   const signOut = useSignOut();
   const showToast = useShowToast();
+  const message = useUnlinkMessage('Your maps stay on this phone.');
 
   function finishSignOut() {
     showToast('Signed out');
@@ -18,7 +21,7 @@ export function SignOutSheet({onClose}: SignOutSheetProps) {
   return (
     <ConfirmSheet
       title="Sign out?"
-      message="Your maps stay on this phone."
+      message={message}
       confirmLabel="Sign out"
       isBusy={signOut.isPending}
       errorMessage={

@@ -1,0 +1,1 @@
+export {type PasscodeMessage, PasscodePad} from './PasscodePad';

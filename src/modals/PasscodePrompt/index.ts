@@ -1,0 +1,1 @@
+export {PasscodePrompt} from './PasscodePrompt';

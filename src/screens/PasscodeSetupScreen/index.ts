@@ -1,0 +1,1 @@
+export {PasscodeSetupScreen} from './PasscodeSetupScreen';

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import type {UseMutationResult} from '@tanstack/react-query';
+import {useState} from 'react';
+
+import {Banner} from '@/components/Banner';
+import {PasscodePad} from '@/components/PasscodePad';
+import {useSession} from '@/hooks/session';
+import {MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH} from '@/models/lock';
+
+const LENGTH_HINT = `${MIN_PASSCODE_LENGTH} to ${MAX_PASSCODE_LENGTH} digits`;
+
+interface NewPasscodeSectionProps {
+  savePasscode: UseMutationResult<void, Error, string>;
+  onSaved: () => void;
+}
+
+export function NewPasscodeSection({
+  savePasscode,
+  onSaved,
+}: NewPasscodeSectionProps) {
+  const navigation = useNavigation();
+  const {data: session} = useSession();
+  const [chosenPasscode, setChosenPasscode] = useState<string | null>(null);
+  const [errorText, setErrorText] = useState<string | null>(null);
+
+  function restartWithError(text: string) {
+    setChosenPasscode(null);
+    setErrorText(text);
+  }
+
+  function submitPasscode(passcode: string) {
+    if (chosenPasscode === null) {
+      setChosenPasscode(passcode);
+      setErrorText(null);
+      return true;
+    }
+    if (passcode !== chosenPasscode) {
+      restartWithError('The passcodes didn’t match. Try again.');
+      return false;
+    }
+    savePasscode.mutate(passcode, {
+      onSuccess: onSaved,
+      onError: () =>
+        restartWithError('Couldn’t save your passcode. Try again.'),
+    });
+    return true;
+  }
+
+  return (
+    <PasscodePad
+      title={chosenPasscode === null ? 'Choose a passcode' : 'Enter it again'}
+      message={{text: errorText ?? LENGTH_HINT, isError: errorText !== null}}
+      isBusy={savePasscode.isPending}
+      onSubmit={submitPasscode}
+      onClose={navigation.goBack}
+      footer={
+        session?.status === 'signedOut' && (
+          <Banner
+            tone="warning"
+            message="If you forget it while signed out, only reinstalling helps. That deletes your maps."
+            action={{
+              label: 'Sign in',
+              onPress: () => navigation.navigate('SignIn'),
+            }}
+          />
+        )
+      }
+    />
+  );
+}
