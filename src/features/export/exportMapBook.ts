@@ -3,7 +3,6 @@ import {listMarkersWithImages} from '@/database/markerRepository';
 import {sumSizeBytes} from '@/features/backup/backupFormat';
 import {getImagePath} from '@/features/images/imagePaths';
 import type {Notebook} from '@/features/notebook/notebook';
-import {assertNotAborted} from '@/models/abort';
 import {NotFoundError} from '@/models/errors';
 import {createSafeFileName} from '@/models/fileName';
 import type {MarkerImage} from '@/models/markerImage';
@@ -111,7 +110,7 @@ async function stageImages(
   const entriesByImageId = new Map<string, {path: string; sizeBytes: number}>();
   await files.createDirectory(`${directory}/${IMAGE_DIRECTORY_NAME}`);
   for (const [index, image] of images.entries()) {
-    assertNotAborted(signal);
+    signal.throwIfAborted();
     onProgress({
       itemKind: 'image',
       completedCount: index,

@@ -12,7 +12,6 @@ import {useNotebook} from '@/hooks/DatabaseProvider';
 import {useMarkerCoordinates} from '@/hooks/mapBooks';
 import {useCancellableTask} from '@/hooks/useCancellableTask';
 import {useShowToast} from '@/hooks/useShowToast';
-import {assertNotAborted} from '@/models/abort';
 import {StorageFullError} from '@/models/errors';
 import {formatCount} from '@/models/formatting';
 import type {MapBookSummary} from '@/models/mapBook';
@@ -35,7 +34,7 @@ export function ShareMapSheet({mapBook, onClose}: ShareMapSheetProps) {
   function shareMap(exportFile: typeof exportKmz) {
     startTask(async controls => {
       const file = await exportFile(notebook, services, mapBook.id, controls);
-      assertNotAborted(controls.signal);
+      controls.signal.throwIfAborted();
       await services.share.shareFile(file);
       onClose();
       if (file.missingImageCount > 0) {
