@@ -3,6 +3,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import type {RouteParams} from '@/routes/routes';
 import {ImageViewerScreen} from '@/screens/ImageViewerScreen';
+import {ImportPreviewScreen} from '@/screens/ImportPreviewScreen';
 import {MapListScreen} from '@/screens/MapListScreen';
 import {MapViewScreen} from '@/screens/MapViewScreen';
 import {MarkerDetailScreen} from '@/screens/MarkerDetailScreen';
@@ -43,6 +44,12 @@ export function ScreenStack() {
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
         }}>
         <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
+        <Stack.Screen
+          name="ImportPreview"
+          component={ImportPreviewScreen}
+          // A swipe would delete the file during a running import.
+          options={{gestureEnabled: false}}
+        />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="PasscodeSetup" component={PasscodeSetupScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -18,6 +18,7 @@ export type RouteParams = {
   ImageViewer: {markerId: string; imageId: string};
   Route: {markerId: string};
   StreetView: {markerId: string};
+  ImportPreview: {documentPath: string};
   Settings: undefined;
   SignIn: undefined;
   PasscodeSetup: {action: 'enable' | 'change' | 'disable'};

@@ -3,6 +3,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash-2';
 
 import {ExportCsvRow} from '../components/ExportCsvRow';
+import {ImportMarkersRow} from '../components/ImportMarkersRow';
 import {SettingsButton} from '../components/SettingsButton';
 import {SettingsGroup} from '../components/SettingsGroup';
 
@@ -11,6 +12,7 @@ export function DataSection() {
 
   return (
     <SettingsGroup label="Data">
+      <ImportMarkersRow />
       <ExportCsvRow />
       <SettingsButton
         glyph={Tags}

@@ -1,0 +1,56 @@
+import {readFileSync} from 'node:fs';
+
+import {AppDriver} from './support/AppDriver';
+import {getButton} from './support/locators';
+import {openListedMarker, openMap, openMarker} from './support/navigation';
+import {expect, test} from './support/test';
+
+test('a Google My Maps export becomes a map that shows its markers', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+
+  await app.chooseDocument(getButton(page, 'Import from another app'), {
+    fileName: 'Porto weekend.kml',
+    content: readFileSync('test/fixtures/import/my-maps.kml'),
+  });
+  await getButton(page, 'Import').click();
+
+  await expect(getButton(page, 'Café da Sé marker')).toBeVisible();
+  await expect(getButton(page, 'Bridge & river marker')).toBeVisible();
+});
+
+test('a shared KMZ brings its images to another phone', async ({
+  app,
+  page,
+  browser,
+}) => {
+  await app.open({data: 'everyday', settings: {hasMapsKey: false}});
+  await openMap(page);
+  await getButton(page, 'Edit map').click();
+  await getButton(page, 'Share map').click();
+  const kmz = await app.captureDownload(getButton(page, 'KMZ with photos'));
+  const receiverPage = await browser.newPage();
+  const receiver = new AppDriver(receiverPage);
+  await receiver.open({settings: {hasMapsKey: false}});
+
+  await receiver.receiveDocument(kmz);
+  await getButton(receiverPage, 'Import').click();
+  await expect(receiverPage.getByText('24 markers imported')).toBeVisible();
+  await openListedMarker(receiverPage, 'Corner Roastery');
+
+  await expect(getButton(receiverPage, 'Photo 1 of 4')).toBeVisible();
+  await receiverPage.close();
+});
+
+test('a marker is shared as text with a map link', async ({app, page}) => {
+  await app.open({data: 'everyday'});
+  await openMarker(page);
+
+  await getButton(page, 'Share marker').click();
+
+  await expect
+    .poll(() => app.getLastSharedText())
+    .toMatch(/^Corner Roastery\n.+\nhttps:\/\/www\.google\.com\/maps\//);
+});

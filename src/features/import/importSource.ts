@@ -1,0 +1,20 @@
+import type {ImportFailure, ImportedMap, SkippedItem} from './parsing';
+
+/** The expanded size of a full map whose 10,000 images have 1 MB each is below this. */
+export const MAX_ARCHIVE_BYTES = 10 * 1024 ** 3;
+
+export interface ImportContents {
+  /** Empty if the file has no points. Each `imagePaths` item is an entry of the archive. */
+  maps: ImportedMap[];
+  skippedItems: SkippedItem[];
+}
+
+export type SourceFailure =
+  | ImportFailure
+  | {kind: 'archiveTooLarge'}
+  | {kind: 'damagedArchive'}
+  | {kind: 'archiveWithoutKml'}
+  | {kind: 'backup'};
+
+export type ImportSource =
+  ({kind: 'contents'} & ImportContents) | SourceFailure;

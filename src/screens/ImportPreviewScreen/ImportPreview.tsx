@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {Banner} from '@/components/Banner';
+import {getDocumentName} from '@/features/import/importFiles';
+import type {ImportContents} from '@/features/import/importSource';
+import type {DestinationMap} from '@/models/destinationMap';
+import {getWriteErrorMessage} from '@/models/writeErrorMessage';
+
+import {DestinationSheet} from './components/DestinationSheet';
+import {ImportLayout} from './components/ImportLayout';
+import {TaskOverlay} from './components/TaskOverlay';
+import {useImportPlan} from './hooks/useImportPlan';
+import {useImportTask} from './hooks/useImportTask';
+import {ActionsSection} from './sections/ActionsSection';
+import {DestinationSection} from './sections/DestinationSection';
+import {ItemsSection} from './sections/ItemsSection';
+import {NoPointsSection} from './sections/NoPointsSection';
+import {SummarySection} from './sections/SummarySection';
+
+interface ImportPreviewProps {
+  documentPath: string;
+  contents: ImportContents;
+  /** Read once, because after the commit every imported marker would be a duplicate. */
+  initialMaps: DestinationMap[];
+  onChangeColumns?: () => void;
+}
+
+export function ImportPreview({
+  documentPath,
+  contents,
+  initialMaps,
+  onChangeColumns,
+}: ImportPreviewProps) {
+  const [existingMaps] = useState(initialMaps);
+  const [isChoosingDestination, setIsChoosingDestination] = useState(false);
+  const {targets, violation, addedMarkers, groups, options, updateOptions} =
+    useImportPlan(contents, existingMaps);
+  const task = useImportTask();
+  const {maps, skippedItems} = contents;
+  const hasPoints = maps.length > 0;
+
+  return (
+    <ImportLayout
+      actions={
+        <>
+          {task.state.status === 'failed' && (
+            <Banner
+              tone="error"
+              message={getWriteErrorMessage(task.state.error)}
+            />
+          )}
+          <ActionsSection
+            hasPoints={hasPoints}
+            markerCount={addedMarkers.length}
+            violation={violation}
+            onChangeColumns={onChangeColumns}
+            onSplit={() => updateOptions({allowsSplit: true})}
+            onImport={() => task.startImport({documentPath, targets})}
+          />
+        </>
+      }
+      overlay={
+        isChoosingDestination ? (
+          <DestinationSheet
+            maps={maps}
+            existingMaps={existingMaps}
+            destination={options.destination}
+            onSelect={destination => {
+              updateOptions({destination});
+              setIsChoosingDestination(false);
+            }}
+            onClose={() => setIsChoosingDestination(false)}
+          />
+        ) : (
+          <TaskOverlay task={task} />
+        )
+      }>
+      <ItemsSection
+        groups={groups}
+        includesDuplicates={options.includesDuplicates}
+        onIncludeDuplicates={includesDuplicates =>
+          updateOptions({includesDuplicates})
+        }
+        header={
+          hasPoints ? (
+            <View className="gap-5 px-5 pb-5 pt-3">
+              <SummarySection
+                fileName={getDocumentName(documentPath)}
+                maps={maps}
+                addedMarkers={addedMarkers}
+                isReady={violation === null}
+              />
+              <DestinationSection
+                destination={options.destination}
+                targets={targets}
+                existingMaps={existingMaps}
+                onChange={() => setIsChoosingDestination(true)}
+              />
+            </View>
+          ) : (
+            <NoPointsSection skippedItems={skippedItems} />
+          )
+        }
+      />
+    </ImportLayout>
+  );
+}

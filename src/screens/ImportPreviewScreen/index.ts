@@ -1,0 +1,1 @@
+export {ImportPreviewScreen} from './ImportPreviewScreen';
