@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import {createExportPath} from '@/features/export/exportFiles';
+import {exportArchive} from '@/features/export/exportArchive';
 import {getImagePath} from '@/features/images/imagePaths';
 import type {BackupSummary} from '@/models/backup';
 import type {DocumentService} from '@/services/DocumentService';
@@ -16,7 +16,6 @@ import {
 import {
   type BackupStorage,
   type OperationControls,
-  deleteTemporaryPath,
   processImages,
   recordBackup,
 } from './operation';
@@ -36,7 +35,7 @@ export function createBackupFile(
   dependencies: BackupFileDependencies,
   controls: OperationControls,
 ): Promise<BackupFile> {
-  const {notebook, files, zip} = dependencies;
+  const {notebook, files} = dependencies;
   return runWithSnapshot(dependencies, controls, async snapshot => {
     const {directory, dataPath, counts, missingImageCount} = snapshot;
     const images = getDistinctImages(snapshot.images);
@@ -59,23 +58,21 @@ export function createBackupFile(
 
     controls.onProgress({step: 'archiving'});
     const fileName = `Pinfolio-${dayjs(notebook.getTimestamp()).format('YYYY-MM-DD-HHmm')}.zip`;
-    const path = await createExportPath(files, fileName);
-    try {
-      await zip.createArchive(directory, path, controls.signal);
-      await verifyArchive(zip, path, contentSizeBytes);
-      const sizeBytes = await files.getFileSize(path);
-      return {
-        path,
-        fileName,
-        mimeType: 'application/zip',
-        sizeBytes,
-        counts,
-        missingImageCount,
-      };
-    } catch (error) {
-      await deleteTemporaryPath(files, path);
-      throw error;
-    }
+    const path = await exportArchive(dependencies, {
+      directory,
+      contentSizeBytes,
+      fileName,
+      signal: controls.signal,
+    });
+    const sizeBytes = await files.getFileSize(path);
+    return {
+      path,
+      fileName,
+      mimeType: 'application/zip',
+      sizeBytes,
+      counts,
+      missingImageCount,
+    };
   });
 }
 
@@ -93,19 +90,4 @@ export async function saveBackupFile(
     });
   }
   return result;
-}
-
-/** The iOS archiver skips an entry that it fails to write, and still succeeds. */
-async function verifyArchive(
-  zip: ZipService,
-  path: string,
-  expectedSizeBytes: number,
-): Promise<void> {
-  const entries = await zip.listEntries(path);
-  const sizeBytes = sumSizeBytes(entries.filter(entry => !entry.isDirectory));
-  if (sizeBytes !== expectedSizeBytes) {
-    throw new Error(
-      `Archive entries total ${sizeBytes} bytes; expected ${expectedSizeBytes}`,
-    );
-  }
 }

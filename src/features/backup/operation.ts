@@ -1,11 +1,8 @@
 import pLimit from 'p-limit';
 
 import {saveBackupRow} from '@/database/backupRepository';
-import {createExportPath} from '@/features/export/exportFiles';
-import {getParentDirectory} from '@/features/images/imageFiles';
 import type {Notebook} from '@/features/notebook/notebook';
 import type {BackupRecord} from '@/models/backup';
-import type {FileService} from '@/services/FileService';
 
 const MAX_CONCURRENT_IMAGES = 4;
 
@@ -72,30 +69,6 @@ export async function processImages<Image>(
   if (errors.length > 0) {
     throw errors[0];
   }
-}
-
-/** The directory is among the exports, so the next launch removes one that a kill leaves. */
-export async function runInStagingDirectory<Result>(
-  files: FileService,
-  callback: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await createExportPath(files, 'staging');
-  try {
-    await files.createDirectory(directory);
-    return await callback(directory);
-  } finally {
-    await deleteTemporaryPath(files, getParentDirectory(directory));
-  }
-}
-
-/** Never rejects, because a failed cleanup must not change the outcome of an operation. */
-export function deleteTemporaryPath(
-  files: FileService,
-  path: string,
-): Promise<void> {
-  return files
-    .deletePath(path)
-    .catch(error => console.warn(`Failed to delete ${path}`, error));
 }
 
 /** Never rejects: a phone whose storage is full must still be able to back up. */

@@ -1,4 +1,3 @@
-import {TextDecoder, getBOMEncoding} from '@exodus/bytes/encoding-lite.js';
 import {z} from 'zod';
 
 import {assertWithinLimit} from '@/models/errors';
@@ -14,6 +13,7 @@ import {
   backupMarkerSchema,
 } from './backupFormat';
 import {type BackupItemKind, InvalidBackupError} from './errors';
+import {readJsonFile} from './readJsonFile';
 
 export interface BackupData {
   mapBooks: BackupMapBook[];
@@ -41,7 +41,7 @@ export async function readBackupData(
   // An archive's listing can understate this size.
   const sizeBytes = await files.getFileSize(path);
   assertFileSize(sizeBytes, MAX_DATA_SIZE_BYTES);
-  const json = parseJson(await files.readBytes(path));
+  const json = await readJsonFile(files, path).catch(throwDataError);
 
   const schemaVersion = versionSchema.safeParse(json).data?.schemaVersion;
   if (schemaVersion !== undefined && schemaVersion > SCHEMA_VERSION) {
@@ -59,15 +59,11 @@ export async function readBackupData(
   return {mapBooks, markers, sizeBytes};
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
-    fatal: true,
-  });
-  try {
-    return JSON.parse(decoder.decode(bytes));
-  } catch (cause) {
-    throw new InvalidBackupError({kind: 'unreadableData'}, {cause});
-  }
+function throwDataError(cause: Error): never {
+  const isMalformed = ['SyntaxError', 'TypeError'].includes(cause.name);
+  throw isMalformed
+    ? new InvalidBackupError({kind: 'unreadableData'}, {cause})
+    : cause;
 }
 
 function parseItems<Item>(

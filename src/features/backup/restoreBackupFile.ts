@@ -1,3 +1,4 @@
+import {runInStagingDirectory} from '@/features/export/stagingDirectory';
 import {getParentDirectory} from '@/features/images/imageFiles';
 import type {BackupSummary} from '@/models/backup';
 import {StorageFullError, translateStorageError} from '@/models/errors';
@@ -10,7 +11,6 @@ import {
 } from './backupFormat';
 import type {BackupFileDependencies} from './createBackupFile';
 import {InvalidBackupError} from './errors';
-import {runInStagingDirectory} from './operation';
 import {readBackupData} from './readBackupData';
 import {
   type RestoreControls,

@@ -8,6 +8,10 @@ import {
 } from '@/api/backups';
 import {ApiError, ConnectionError} from '@/api/errors';
 import {downloadFile} from '@/api/transfers';
+import {
+  deleteTemporaryPath,
+  runInStagingDirectory,
+} from '@/features/export/stagingDirectory';
 import type {BackupSummary} from '@/models/backup';
 
 import {
@@ -19,12 +23,7 @@ import {
 } from './backupFormat';
 import type {CloudBackupDependencies} from './createCloudBackup';
 import {InvalidBackupError} from './errors';
-import {
-  type OperationControls,
-  deleteTemporaryPath,
-  processImages,
-  runInStagingDirectory,
-} from './operation';
+import {type OperationControls, processImages} from './operation';
 import {type BackupData, readBackupData} from './readBackupData';
 import {
   type RestoreControls,

@@ -1,4 +1,5 @@
 import {readNotebookSnapshot} from '@/database/notebookRepository';
+import {runInStagingDirectory} from '@/features/export/stagingDirectory';
 import {getImagePath} from '@/features/images/imagePaths';
 import type {ImageFile} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
@@ -9,7 +10,6 @@ import {
   type BackupStorage,
   type OperationControls,
   processImages,
-  runInStagingDirectory,
 } from './operation';
 import {type WrittenData, writeBackupData} from './writeBackupData';
 

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {Pressable, View} from 'react-native';
 
 import type {CloudBackup} from '@/api/backups';
@@ -41,7 +41,7 @@ export function CloudBackupRow({
       </Pressable>
       <View className="absolute right-1">
         <IconButton
-          glyph={Trash}
+          glyph={Trash2}
           glyphSize={20}
           color="textTertiary"
           label={`Delete backup from ${time}`}

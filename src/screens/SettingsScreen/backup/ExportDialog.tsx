@@ -1,5 +1,5 @@
 import {createBackupFile} from '@/features/backup/createBackupFile';
-import {deleteTemporaryPath} from '@/features/backup/operation';
+import {deleteTemporaryPath} from '@/features/export/stagingDirectory';
 
 import {BackupReadySheet} from './BackupReadySheet';
 import {OperationDialog} from './OperationDialog';

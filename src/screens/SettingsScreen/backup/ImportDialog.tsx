@@ -1,5 +1,5 @@
-import {deleteTemporaryPath} from '@/features/backup/operation';
 import {restoreBackupFile} from '@/features/backup/restoreBackupFile';
+import {deleteTemporaryPath} from '@/features/export/stagingDirectory';
 
 import {OperationDialog} from './OperationDialog';
 import {useBackupDependencies} from './useBackupDependencies';

@@ -2,10 +2,8 @@ import {
   createBackupFile,
   saveBackupFile,
 } from '@/features/backup/createBackupFile';
-import {
-  type OperationControls,
-  deleteTemporaryPath,
-} from '@/features/backup/operation';
+import type {OperationControls} from '@/features/backup/operation';
+import {deleteTemporaryPath} from '@/features/export/stagingDirectory';
 import {useRefreshBackups} from '@/hooks/backups';
 
 import {OperationDialog} from './OperationDialog';

@@ -1,0 +1,176 @@
+import {strToU8, zipSync} from 'fflate';
+
+import {
+  VERSION_1_ARCHIVE,
+  buildArchive,
+  buildEditedArchive,
+  readArchiveFiles,
+  readDataJson,
+} from '../../../test/fixtures/backup/archives';
+import {
+  createControls,
+  listCacheFiles,
+  openFixtureDevice,
+  openTestDevice,
+  readState,
+  restoreArchive,
+} from '../../../test/fixtures/backup/testDevice';
+import {listImageFiles} from '../../../test/seed';
+
+const FIRST_IMAGE_PATH = `images/${readDataJson().markers[0].images[0].sha256}.jpg`;
+const INDENTED_JSON = JSON.stringify(readDataJson(), null, 2).replaceAll(
+  '\n',
+  '\r\n',
+);
+
+function buildFinderArchive() {
+  const entries = Object.entries(readArchiveFiles()).map(([path, content]) => [
+    `My backup/${path}`,
+    content,
+  ]);
+  return zipSync({
+    '__MACOSX/My backup/._data.json': strToU8('resource fork'),
+    'My backup/images/.DS_Store': strToU8('view options'),
+    ...Object.fromEntries(entries),
+  });
+}
+
+it('opens the version 1 fixture', async () => {
+  const state = await readState(await openFixtureDevice());
+
+  expect(state).toMatchObject({
+    mapBooks: readDataJson().maps,
+    markers: readDataJson().markers,
+    tags: [
+      {displayName: 'Views', useCount: 2},
+      {displayName: 'Transport', useCount: 1},
+    ],
+  });
+  expect(state.markers[0].coverContent).toBe(
+    Buffer.from(readArchiveFiles()[FIRST_IMAGE_PATH]).toString('base64'),
+  );
+});
+
+it.each([
+  ['a wrapping directory and __MACOSX', buildFinderArchive()],
+  [
+    'indented JSON with a byte order mark',
+    buildArchive({'data.json': `\ufeff${INDENTED_JSON}`}),
+  ],
+  [
+    'UTF-16 JSON',
+    buildArchive({
+      'data.json': Buffer.from(`\ufeff${INDENTED_JSON}`, 'utf16le'),
+    }),
+  ],
+  [
+    'reordered keys',
+    buildArchive({
+      'data.json': JSON.stringify(
+        Object.fromEntries(Object.entries(readDataJson()).reverse()),
+      ),
+    }),
+  ],
+  [
+    'a timestamp with an offset',
+    buildEditedArchive(
+      ({maps}) => (maps[0].createdAt = '2026-05-01T11:30:00+02:00'),
+    ),
+  ],
+  [
+    'an unknown field',
+    buildEditedArchive(({markers}) => Object.assign(markers[0], {rating: 5})),
+  ],
+])('restores the same data from an archive with %s', async (_, archive) => {
+  const device = await openTestDevice();
+
+  await restoreArchive(device, archive);
+
+  expect(await readState(device)).toEqual(
+    await readState(await openFixtureDevice()),
+  );
+});
+
+it('gives a marker the default for an unknown icon and color', async () => {
+  const device = await openTestDevice();
+
+  await restoreArchive(
+    device,
+    buildEditedArchive(({markers}) =>
+      Object.assign(markers[0], {iconId: 'zeppelin', iconColour: 'chartreuse'}),
+    ),
+  );
+
+  expect((await readState(device)).markers[0]).toMatchObject({
+    title: 'Tram 28',
+    iconId: 'pin',
+    iconColour: '#1A6FE0',
+  });
+});
+
+it('counts missing images in its one confirmation', async () => {
+  const controls = createControls();
+
+  await restoreArchive(
+    await openTestDevice(),
+    zipSync({'data.json': strToU8(INDENTED_JSON)}),
+    controls,
+  );
+
+  expect(controls.confirmRestore.mock.calls).toEqual([
+    [
+      {
+        counts: {mapCount: 2, markerCount: 3, imageCount: 0},
+        missingImageCount: 3,
+      },
+    ],
+  ]);
+});
+
+it('asks again when an image does not match its hash', async () => {
+  const controls = createControls();
+
+  await restoreArchive(
+    await openTestDevice(),
+    buildArchive({[FIRST_IMAGE_PATH]: 'damaged'}),
+    controls,
+  );
+
+  expect(controls.confirmRestore.mock.calls).toMatchObject([
+    [{missingImageCount: 0}],
+    [{missingImageCount: 1}],
+  ]);
+});
+
+it('changes nothing when the user declines after the images are staged', async () => {
+  const device = await openTestDevice();
+  const controls = createControls();
+  controls.confirmRestore
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValueOnce(new Error('declined'));
+
+  await expect(
+    restoreArchive(
+      device,
+      buildArchive({[FIRST_IMAGE_PATH]: 'damaged'}),
+      controls,
+    ),
+  ).rejects.toThrow('declined');
+
+  expect((await readState(device)).mapBooks).toEqual([]);
+  await device.notebook.close();
+  expect(await listImageFiles(device.services)).toEqual([]);
+});
+
+it('removes the old images and the staging files afterwards', async () => {
+  const device = await openFixtureDevice();
+  const oldPaths = await listImageFiles(device.services);
+
+  await restoreArchive(device, VERSION_1_ARCHIVE);
+  await device.notebook.close();
+
+  const newPaths = await listImageFiles(device.services);
+  expect(newPaths).toHaveLength(3);
+  expect(newPaths.filter(path => oldPaths.includes(path))).toEqual([]);
+  expect(listCacheFiles(device)).toEqual([]);
+});
