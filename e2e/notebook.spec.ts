@@ -5,6 +5,9 @@ import {getButton, getField} from './support/locators';
 import {openMap, openMarker} from './support/navigation';
 import {expect, test} from './support/test';
 
+const DRAG_STEP_COUNT = 30;
+const DRAG_STEP_DURATION_MS = 8;
+
 async function createMapWithMarker(app: AppDriver, page: Page) {
   await getButton(page, 'Create a map').click();
   await getField(page, 'Name').fill('Rome');
@@ -25,15 +28,34 @@ async function createMapWithMarker(app: AppDriver, page: Page) {
   await expect(page.getByText('Marker saved')).toBeVisible();
 }
 
+/** Accelerates like a finger, with explicit timestamps: a gesture's direction comes from its initial velocity. */
 async function dragPointer(
   page: Page,
-  start: [number, number],
-  end: [number, number],
+  [startX, startY]: [number, number],
+  [endX, endY]: [number, number],
 ) {
-  await page.mouse.move(...start);
-  await page.mouse.down();
-  await page.mouse.move(...end, {steps: 12});
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startTimeMs = Date.now();
+
+  function dispatchStep(
+    type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
+    stepIndex: number,
+  ) {
+    const progress = (stepIndex / DRAG_STEP_COUNT) ** 2;
+    return session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: startX + (endX - startX) * progress,
+      y: startY + (endY - startY) * progress,
+      timestamp: (startTimeMs + stepIndex * DRAG_STEP_DURATION_MS) / 1000,
+    });
+  }
+
+  await dispatchStep('mousePressed', 0);
+  for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
+    await dispatchStep('mouseMoved', stepIndex);
+  }
+  await dispatchStep('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test('a new marker is complete after a restart', async ({app, page}) => {

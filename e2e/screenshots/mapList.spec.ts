@@ -33,10 +33,6 @@ test('everyday maps', async ({app, page, captureScreenshot}) => {
   await expect(page.getByText('5 of 100 maps')).toBeVisible();
   await captureScreenshot('map-list');
 
-  await page.getByRole('searchbox').fill('xyz');
-  await captureScreenshot('map-list-no-match');
-
-  await getButton(page, 'Clear search').click();
   await getButton(page, 'Edit Chicago coffee').click();
   await captureScreenshot('map-editor-edit');
 

@@ -1,53 +1,90 @@
+import clsx from 'clsx';
 import {useAtom} from 'jotai';
 import {useEffect} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {toastAtom} from '@/atoms/toast';
+import {type Toast, toastAtom} from '@/atoms/toast';
+import {DARK_COLORS} from '@/theme/colors';
 
 import {AppText} from './AppText';
+import {getToastDurationMs} from './toastDuration';
 import {useAnnouncement} from './useAnnouncement';
 import {FADE_TRANSITION} from './useSlideTransition';
 
-const TOAST_DURATION_MS = 4000;
-
 /** Clears a bottom bar or a floating button by 12. */
 const BOTTOM_OFFSET = 84;
+/** The toast is dark in both color schemes. */
+const ACTION_TEXT_STYLE = {color: DARK_COLORS.accentPressed};
 
 export function ToastHost() {
   const [toast, setToast] = useAtom(toastAtom);
   const insets = useSafeAreaInsets();
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast === null) {
       return;
     }
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    const pendingTimer = getToastDurationMs(toast).then(durationMs =>
+      setTimeout(() => setToast(null), durationMs),
+    );
+    return () => {
+      pendingTimer.then(timer => clearTimeout(timer));
+    };
   }, [toast, setToast]);
 
   return (
     <View
+      pointerEvents={toast?.action ? 'box-none' : 'none'}
       style={{bottom: insets.bottom + BOTTOM_OFFSET}}
-      className="pointer-events-none absolute inset-x-5">
+      className="absolute inset-x-5">
       <KeyboardStickyView>
         {toast && (
           <Animated.View {...FADE_TRANSITION}>
-            <View className="w-full max-w-[350px] self-center rounded-lg bg-toast px-5 py-3.5">
-              <AppText
-                role="alert"
-                variant="label"
-                color="white"
-                className="text-center">
-                {toast.message}
-              </AppText>
-            </View>
+            <ToastContent {...toast} onDismiss={() => setToast(null)} />
           </Animated.View>
         )}
       </KeyboardStickyView>
+    </View>
+  );
+}
+
+interface ToastContentProps extends Toast {
+  onDismiss: () => void;
+}
+
+function ToastContent({message, action, onDismiss}: ToastContentProps) {
+  useAnnouncement(
+    action
+      ? `${message}. ${action.label} is at the bottom of the screen.`
+      : message,
+  );
+
+  return (
+    <View className="w-full max-w-[350px] flex-row self-center rounded-lg bg-toast">
+      <AppText
+        role="alert"
+        variant="label"
+        color="white"
+        className={clsx('flex-1 px-5 py-3.5', !action && 'text-center')}>
+        {message}
+      </AppText>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          className="justify-center px-5 active:opacity-60">
+          <AppText variant="button" style={ACTION_TEXT_STYLE}>
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
     </View>
   );
 }

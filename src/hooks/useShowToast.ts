@@ -1,9 +1,15 @@
 import {useSetAtom} from 'jotai';
 import {useCallback} from 'react';
 
-import {toastAtom} from '@/atoms/toast';
+import {type Toast, toastAtom} from '@/atoms/toast';
 
-export function useShowToast(): (message: string) => void {
+export function useShowToast(): (
+  message: string,
+  action?: Toast['action'],
+) => void {
   const setToast = useSetAtom(toastAtom);
-  return useCallback(message => setToast({message}), [setToast]);
+  return useCallback(
+    (message, action) => setToast({message, action}),
+    [setToast],
+  );
 }

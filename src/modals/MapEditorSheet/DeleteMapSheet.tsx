@@ -1,6 +1,6 @@
 import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useDeleteMapBook, useMapBookImageCount} from '@/hooks/mapBooks';
-import {useShowToast} from '@/hooks/useShowToast';
+import {useUndoToast} from '@/hooks/useUndoToast';
 import type {MapBookSummary} from '@/models/mapBook';
 
 import {getDeleteWarning} from './messages';
@@ -18,12 +18,12 @@ export function DeleteMapSheet({
 }: DeleteMapSheetProps) {
   const {data: imageCount = 0} = useMapBookImageCount(mapBook.id);
   const deleteMapBook = useDeleteMapBook();
-  const showToast = useShowToast();
+  const {showMapBookDeletion} = useUndoToast();
 
   function confirmDelete() {
     deleteMapBook.mutate(mapBook.id, {
       onSuccess: () => {
-        showToast('Map deleted');
+        showMapBookDeletion(mapBook.id);
         onDeleted();
       },
     });

@@ -1,19 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
-import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Banner} from '@/components/Banner';
-import {Button} from '@/components/Button';
-import {ButtonPair} from '@/components/ButtonPair';
 import {ColorSwatches} from '@/components/ColorSwatches';
-import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
 import {FormTextField} from '@/components/FormTextField';
 import {MapTile} from '@/components/MapTile';
-import {Sheet} from '@/components/Sheet';
-import {useSingleFlight} from '@/hooks/useSingleFlight';
 import type {Coordinate} from '@/models/coordinate';
 import {MAX_MAP_NAME_LENGTH, MAX_MAP_PURPOSE_LENGTH} from '@/models/limits';
 import {
@@ -22,6 +15,7 @@ import {
   mapBookFormSchema,
 } from '@/models/mapBookForm';
 
+import {SubmitSheet} from '../SubmitSheet';
 import {getSaveErrorMessage} from './messages';
 
 interface MapFormSheetProps {
@@ -48,34 +42,18 @@ export function MapFormSheet({
   const {
     control,
     handleSubmit,
-    formState: {isDirty, isSubmitting},
+    formState: {isDirty},
   } = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(mapBookFormSchema),
   });
   const {field: colourField} = useController({control, name: 'colour'});
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [saveError, setSaveError] = useState<Error | null>(null);
-
-  const submitForm = useSingleFlight(() => {
-    setSaveError(null);
-    return handleSubmit(fields => onSave(fields).catch(setSaveError))();
-  });
-  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
   if (replacementSheet) {
     return replacementSheet;
   }
-  if (isConfirmingDiscard) {
-    return (
-      <DiscardChangesSheet
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <Sheet
+    <SubmitSheet
       title={title}
       titleAccessory={
         <MapTile
@@ -84,26 +62,11 @@ export function MapFormSheet({
           size={48}
         />
       }
-      onDismiss={requestClose}
-      footer={
-        <>
-          {saveError && (
-            <Banner tone="error" message={getSaveErrorMessage(saveError)} />
-          )}
-          <ButtonPair
-            secondary={
-              <Button
-                variant="secondary"
-                label="Cancel"
-                onPress={requestClose}
-              />
-            }
-            primary={
-              <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
-            }
-          />
-        </>
-      }>
+      submitLabel="Save"
+      hasUnsavedInput={isDirty}
+      getErrorMessage={getSaveErrorMessage}
+      onSubmit={handleSubmit(onSave)}
+      onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -132,6 +95,6 @@ export function MapFormSheet({
         />
       </View>
       {extraAction}
-    </Sheet>
+    </SubmitSheet>
   );
 }

@@ -1,15 +1,17 @@
+import {RETENTION_DAYS} from '@/models/deletedItem';
 import {LimitExceededError, StorageFullError} from '@/models/errors';
 import {formatCount} from '@/models/formatting';
 import {MAX_MAP_BOOKS} from '@/models/limits';
+import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
 export const MAP_LIMIT_MESSAGE = `You have ${MAX_MAP_BOOKS} maps, the most you can keep. Delete one to add another.`;
 
-export function getSaveErrorMessage(error: Error): string {
+export function getSaveErrorMessage(error: unknown): string {
   if (error instanceof LimitExceededError) {
     return MAP_LIMIT_MESSAGE;
   }
   if (error instanceof StorageFullError) {
-    return 'Your phone’s storage is full. Free up some space and try again.';
+    return getWriteErrorMessage(error);
   }
   return 'Couldn’t save this map. Try again.';
 }
@@ -18,7 +20,7 @@ export function getDeleteWarning(
   markerCount: number,
   imageCount: number,
 ): string {
-  const consequence = 'This can’t be undone.';
+  const consequence = `You can restore it for ${RETENTION_DAYS} days.`;
   if (markerCount === 0) {
     return consequence;
   }

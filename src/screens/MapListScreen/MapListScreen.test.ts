@@ -6,10 +6,12 @@ import {renderApp} from '../../../test/renderApp';
 import {
   failDatabaseStatements,
   seedMapBook,
+  seedMarker,
   seedMarkers,
 } from '../../../test/seed';
 
 const HOUR_MS = 3_600_000;
+const SEARCH_LABEL = 'Search maps and markers';
 
 async function openListWithTwoMaps() {
   const services = createFakeServices();
@@ -36,25 +38,71 @@ it('lists maps with their count and time, most recently updated first', async ()
   ]);
 });
 
-it('filters maps by name', async () => {
+it('finds a map by name', async () => {
   await openListWithTwoMaps();
 
-  await fillField('Search maps', 'CAFE');
+  await fillField(SEARCH_LABEL, 'CAFE');
 
-  expect(listCardLabels()).toEqual(['Cafés, 3 markers, updated 2 hours ago']);
+  await screen.findByRole('heading', {name: 'Maps · 1'});
+  expect(
+    screen.getByRole('button', {name: 'Cafés, 3 markers'}),
+  ).toBeOnTheScreen();
 });
 
-it('names the search text when no map matches', async () => {
+it('finds markers in every map, title matches first', async () => {
+  const services = createFakeServices();
+  const rome = await seedMapBook(services, {name: 'Rome'});
+  const oslo = await seedMapBook(services, {name: 'Oslo'});
+  await seedMarker(services, rome.id, {title: 'Terrace bar'});
+  await seedMarker(services, oslo.id, {title: 'Kiosk', note: 'Sunny terrace'});
+  await renderApp(services);
+
+  await fillField(SEARCH_LABEL, 'terrace');
+
+  const rows = await screen.findAllByRole('button', {name: /, in /});
+  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+    'Terrace bar, in Rome',
+    'Kiosk, in Oslo',
+  ]);
+});
+
+it('returns to the results from an opened marker', async () => {
+  await openListWithTwoMaps();
+  await fillField(SEARCH_LABEL, 'marker 2');
+  await pressButton('Marker 2, in Cafés');
+  await screen.findByRole('button', {name: 'Edit marker'});
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', {name: 'Marker 2, in Cafés'}),
+  ).toBeOnTheScreen();
+});
+
+it('gives the total when more markers match than are listed', async () => {
+  const services = createFakeServices();
+  const {id: mapId} = await seedMapBook(services);
+  await seedMarkers(services, mapId, 60);
+  await renderApp(services);
+
+  await fillField(SEARCH_LABEL, 'marker');
+
+  expect(
+    await screen.findByText(/^Showing 50 of 60 markers/),
+  ).toBeOnTheScreen();
+});
+
+it('names the search text when nothing matches', async () => {
   await openListWithTwoMaps();
 
-  await fillField('Search maps', 'xyz');
+  await fillField(SEARCH_LABEL, 'xyz');
 
-  expect(await screen.findByText('No maps match “xyz”')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing matches “xyz”')).toBeOnTheScreen();
 });
 
 it('lists every map again after Clear search', async () => {
   await openListWithTwoMaps();
-  await fillField('Search maps', 'xyz');
+  await fillField(SEARCH_LABEL, 'xyz');
 
   await pressButton('Clear search');
 

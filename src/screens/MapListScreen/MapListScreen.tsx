@@ -9,6 +9,7 @@ import type {RouteProps} from '@/routes/routes';
 
 import {HeaderSection} from './sections/HeaderSection';
 import {MapsSection} from './sections/MapsSection';
+import {SearchResultsSection} from './sections/SearchResultsSection';
 
 type OpenSheet = {kind: 'new'} | {kind: 'edit'; mapBook: MapBookSummary};
 
@@ -51,13 +52,19 @@ export function MapListScreen({navigation}: RouteProps<'MapList'>) {
         onChangeSearchText={setSearchText}
       />
       <View className="flex-1 overflow-hidden rounded-t-sheet bg-background">
-        <MapsSection
-          searchText={searchText}
-          onClearSearch={() => setSearchText('')}
-          onCreateMap={() => setSheet({kind: 'new'})}
-          onEditMap={mapBook => setSheet({kind: 'edit', mapBook})}
-          onOpenMap={openMap}
-        />
+        {searchText.trim() === '' ? (
+          <MapsSection
+            onCreateMap={() => setSheet({kind: 'new'})}
+            onEditMap={mapBook => setSheet({kind: 'edit', mapBook})}
+            onOpenMap={openMap}
+          />
+        ) : (
+          <SearchResultsSection
+            searchText={searchText}
+            onClearSearch={() => setSearchText('')}
+            onOpenMap={openMap}
+          />
+        )}
       </View>
     </Screen>
   );

@@ -1,75 +1,85 @@
 import clsx from 'clsx';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
-import type {Coordinate} from '@/models/coordinate';
+import {Screen} from '@/components/Screen';
 import {MAX_MARKERS_PER_MAP} from '@/models/limits';
-import type {MapBook} from '@/models/mapBook';
+import type {MapBookSummary} from '@/models/mapBook';
 import type {Marker} from '@/models/marker';
 import {useServices} from '@/services/ServicesContext';
 
 import {FilterSummaryPill} from './components/FilterSummaryPill';
+import {useAddMarker} from './hooks/useAddMarker';
 import {useMapCamera} from './hooks/useMapCamera';
 import {useMapLocation} from './hooks/useMapLocation';
 import {useMapNotice} from './hooks/useMapNotice';
 import {useMarkerFilter} from './hooks/useMarkerFilter';
+import {useMarkerSelection} from './hooks/useMarkerSelection';
 import {ActionsSection} from './sections/ActionsSection';
+import {HeaderSection} from './sections/HeaderSection';
 import {ListSection} from './sections/ListSection';
 import {MapSection} from './sections/MapSection';
 import {NoticeSection} from './sections/NoticeSection';
-import {SearchSection} from './sections/SearchSection';
+import {SelectionActionsSection} from './sections/SelectionActionsSection';
+import {MapViewSheet, type SheetName} from './sheets/MapViewSheet';
 
 interface MapViewContentProps {
+  mapId: string;
   /** Undefined while loading, as is `markers`. */
-  mapBook: MapBook | undefined;
+  mapBook: MapBookSummary | undefined;
   markers: Marker[] | undefined;
-  onAddMarker: (coordinate: Coordinate) => void;
-  onEditMap: () => void;
 }
 
-export function MapViewContent({
-  mapBook,
-  markers,
-  onAddMarker,
-  onEditMap,
-}: MapViewContentProps) {
+export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
   const {hasMapsKey} = useServices().configuration;
   const [isListMode, setIsListMode] = useState(!hasMapsKey);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const isFull = (markers?.length ?? 0) >= MAX_MARKERS_PER_MAP;
   const filter = useMarkerFilter(markers);
+  const selection = useMarkerSelection(filter.matchingMarkers);
   const location = useMapLocation();
   const camera = useMapCamera(filter);
   const {notice, dismissNotice, restoreLimitNotice} = useMapNotice(
     isFull,
     location,
   );
-
-  function addMarker(coordinate: Coordinate) {
-    if (isFull) {
-      restoreLimitNotice();
-      return;
-    }
-    // An active filter could hide the new marker.
-    filter.clearFilter();
-    onAddMarker(coordinate);
-  }
-
-  function addMarkerAtLocation() {
-    location.requestLocation('addMarker', coordinate => {
-      camera.showCoordinate(coordinate);
-      addMarker(coordinate);
+  const {addAtPressedPosition, addAtEnteredPosition, addAtCurrentLocation} =
+    useAddMarker({
+      mapId,
+      isFull,
+      filter,
+      camera,
+      location,
+      onLimitReached: restoreLimitNotice,
     });
+
+  function openSheet(name: SheetName) {
+    Keyboard.dismiss();
+    setSheetName(name);
   }
 
   return (
-    <>
+    <Screen
+      className="bg-mapLand"
+      overlay={
+        mapBook && (
+          <MapViewSheet
+            name={sheetName}
+            mapBook={mapBook}
+            selection={selection}
+            location={location}
+            onClose={() => setSheetName(null)}
+          />
+        )
+      }>
       {hasMapsKey && markers && (
         <MapSection
           filter={filter}
           camera={camera}
           location={location}
           isCovered={isListMode}
-          onLongPress={addMarker}
+          onLongPress={addAtPressedPosition}
+          onChangeMapType={() => openSheet('mapType')}
         />
       )}
       <View
@@ -78,11 +88,13 @@ export function MapViewContent({
           'flex-1',
           isListMode ? 'bg-background' : 'bg-transparent',
         )}>
-        <SearchSection
+        <HeaderSection
           mapBook={mapBook}
           filter={filter}
+          selection={selection}
           isFloating={!isListMode}
-          onEditMap={onEditMap}
+          onEditMap={() => openSheet('editMap')}
+          onAddMarker={addAtEnteredPosition}
         />
         {notice && (
           <NoticeSection
@@ -93,18 +105,32 @@ export function MapViewContent({
           />
         )}
         {isListMode ? (
-          <ListSection filter={filter} isLoading={markers === undefined} />
+          <ListSection
+            filter={filter}
+            selection={selection}
+            isLoading={markers === undefined}
+            onChangeSort={() => openSheet('sort')}
+          />
         ) : (
           <FilterSummaryPill filter={filter} />
         )}
       </View>
-      <ActionsSection
-        isListMode={isListMode}
-        isAddDisabled={isFull}
-        isLocating={location.pendingPurpose === 'addMarker'}
-        onToggleMode={hasMapsKey ? () => setIsListMode(!isListMode) : undefined}
-        onAddAtLocation={addMarkerAtLocation}
-      />
-    </>
+      {selection.isActive ? (
+        <SelectionActionsSection
+          isDisabled={selection.selectedMarkers.length === 0}
+          onSelect={openSheet}
+        />
+      ) : (
+        <ActionsSection
+          isListMode={isListMode}
+          isAddDisabled={isFull}
+          isLocating={location.pendingPurpose === 'addMarker'}
+          onToggleMode={
+            hasMapsKey ? () => setIsListMode(!isListMode) : undefined
+          }
+          onAddAtLocation={addAtCurrentLocation}
+        />
+      )}
+    </Screen>
   );
 }

@@ -1,12 +1,9 @@
-import {useState} from 'react';
-
 import {DeletedPanel} from '@/components/DeletedPanel';
 import {ErrorPanel} from '@/components/ErrorPanel';
 import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
 import {useMapBook} from '@/hooks/mapBooks';
 import {useMarkers} from '@/hooks/markers';
-import {EditMapSheet} from '@/modals/MapEditorSheet';
 import type {RouteProps} from '@/routes/routes';
 
 import {MapViewContent} from './MapViewContent';
@@ -15,7 +12,6 @@ export function MapViewScreen({navigation, route}: RouteProps<'MapView'>) {
   const {mapId} = route.params;
   const mapBookQuery = useMapBook(mapId);
   const markersQuery = useMarkers(mapId);
-  const [isEditingMap, setIsEditingMap] = useState(false);
   const mapBook = mapBookQuery.data;
 
   function retryQueries() {
@@ -43,26 +39,10 @@ export function MapViewScreen({navigation, route}: RouteProps<'MapView'>) {
     );
   }
   return (
-    <Screen
-      className="bg-mapLand"
-      overlay={
-        isEditingMap &&
-        mapBook && (
-          <EditMapSheet
-            mapBook={mapBook}
-            onDeleted={navigation.popToTop}
-            onClose={() => setIsEditingMap(false)}
-          />
-        )
-      }>
-      <MapViewContent
-        mapBook={mapBook}
-        markers={markersQuery.data}
-        onAddMarker={coordinate =>
-          navigation.navigate('MarkerEditor', {mapId, coordinate})
-        }
-        onEditMap={() => setIsEditingMap(true)}
-      />
-    </Screen>
+    <MapViewContent
+      mapId={mapId}
+      mapBook={mapBook}
+      markers={markersQuery.data}
+    />
   );
 }

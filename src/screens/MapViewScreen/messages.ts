@@ -8,7 +8,7 @@ export function getEmptyMapText(hasMap: boolean): StatusText {
     title: 'Add your first marker',
     message: hasMap
       ? 'Touch and hold anywhere on the map.'
-      : 'Tap “Add at my location” to save where you are.',
+      : 'Tap “Add at my location”, or paste coordinates or a map link into the search field.',
   };
 }
 

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {ScrollView} from 'react-native';
@@ -7,10 +8,11 @@ import {ScrollView} from 'react-native';
 import {IconButton} from '@/components/IconButton';
 import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
+import {useShareMarker} from '@/hooks/useShareMarker';
+import {DeleteMarkersSheet} from '@/modals/DeleteMarkersSheet';
 import {MapAppSheet, useMapAppChooser} from '@/modals/MapAppSheet';
 import type {MarkerWithImages} from '@/models/marker';
 
-import {DeleteMarkerSheet} from './components/DeleteMarkerSheet';
 import {ActionsSection} from './sections/ActionsSection';
 import {ContactSection} from './sections/ContactSection';
 import {HeaderSection} from './sections/HeaderSection';
@@ -26,6 +28,7 @@ interface MarkerDetailContentProps {
 
 export function MarkerDetailContent({marker}: MarkerDetailContentProps) {
   const navigation = useNavigation();
+  const shareMarker = useShareMarker();
   const {openInMapApp, sheetProps} = useMapAppChooser();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [isTitleInBar, setIsTitleInBar] = useState(false);
@@ -38,8 +41,8 @@ export function MarkerDetailContent({marker}: MarkerDetailContentProps) {
         <>
           {sheetProps && <MapAppSheet {...sheetProps} />}
           {isConfirmingDelete && (
-            <DeleteMarkerSheet
-              marker={marker}
+            <DeleteMarkersSheet
+              markers={[marker]}
               onDeleted={navigation.goBack}
               onCancel={() => setIsConfirmingDelete(false)}
             />
@@ -50,6 +53,11 @@ export function MarkerDetailContent({marker}: MarkerDetailContentProps) {
         dismissKind="back"
         onDismiss={navigation.goBack}
         title={isTitleInBar ? marker.title : undefined}>
+        <IconButton
+          glyph={Share}
+          label="Share marker"
+          onPress={() => shareMarker(marker)}
+        />
         <IconButton glyph={Pencil} label="Edit marker" onPress={openEditor} />
         <IconButton
           glyph={Trash}

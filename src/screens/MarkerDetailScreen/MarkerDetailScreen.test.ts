@@ -115,3 +115,34 @@ it('reports a failed deletion', async () => {
     await screen.findByText('Couldn’t delete this marker. Try again.'),
   ).toBeOnTheScreen();
 });
+
+describe('Undo after the screen has closed', () => {
+  async function deleteMarker() {
+    const app = await openMarkerDetail();
+    await pressButton('Delete marker');
+    await pressButton('Delete');
+    await screen.findByText('Add your first marker');
+    return app;
+  }
+
+  it('restores the marker', async () => {
+    await deleteMarker();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Corner Roastery')).toBeOnTheScreen();
+  });
+
+  it('points to Recently deleted if it fails', async () => {
+    const {services} = await deleteMarker();
+    failDatabaseStatements(services, /^COMMIT/);
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByText(
+        'Couldn’t undo that. Try Recently deleted, in Settings.',
+      ),
+    ).toBeOnTheScreen();
+  });
+});

@@ -27,6 +27,7 @@ export function ExistingMarkerEditor({markerId}: ExistingMarkerEditorProps) {
   return (
     <MarkerForm
       heading={HEADING}
+      target={{markerId}}
       defaultValues={{
         title: marker.title,
         note: marker.note,

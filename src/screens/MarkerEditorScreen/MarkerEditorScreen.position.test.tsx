@@ -189,3 +189,37 @@ it('never mounts the map without a Maps key', async () => {
   expect(screen.getByText(/has no Google Maps key/)).toBeOnTheScreen();
   expect(MapCanvas).not.toHaveBeenCalled();
 });
+
+it('takes the position and a missing title from a pasted link', async () => {
+  const editor = await openNewMarkerEditor();
+  editor.services.clipboard.readText.mockResolvedValue(
+    'geo:0,0?q=48.85,2.29(Old Mill)',
+  );
+  await pressButton('Adjust position');
+
+  await pressButton('Paste');
+  await screen.findByDisplayValue('48.85');
+  await pressButton('Done');
+
+  expect(await saveMarker(editor)).toMatchObject({
+    title: 'Old Mill',
+    latitude: 48.85,
+    longitude: 2.29,
+  });
+});
+
+it.each([
+  ['https://maps.app.goo.gl/AbC123', /^Short links hold no position/],
+  ['', /^There’s no position to paste/],
+])(
+  'explains why the clipboard text "%s" gives no position',
+  async (text, expectedMessage) => {
+    const {services} = await openNewMarkerEditor();
+    services.clipboard.readText.mockResolvedValue(text);
+    await pressButton('Adjust position');
+
+    await pressButton('Paste');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  },
+);

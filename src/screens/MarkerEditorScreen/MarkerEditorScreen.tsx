@@ -9,6 +9,6 @@ export function MarkerEditorScreen({
   return 'markerId' in params ? (
     <ExistingMarkerEditor markerId={params.markerId} />
   ) : (
-    <NewMarkerEditor mapId={params.mapId} coordinate={params.coordinate} />
+    <NewMarkerEditor {...params} />
   );
 }

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {DiscardChangesSheet} from '@/components/DiscardChangesSheet';
 import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
+import type {MarkerDraftTarget} from '@/models/markerDraft';
 import {
   type MarkerFields,
   type MarkerFormValues,
@@ -14,6 +15,7 @@ import {
 
 import {EditorOverlay} from './components/EditorOverlay';
 import {FormLayout} from './components/FormLayout';
+import {useDraftPersistence} from './hooks/useDraftPersistence';
 import {useEditorExit} from './hooks/useEditorExit';
 import {useEditorOverlay} from './hooks/useEditorOverlay';
 import {useFieldScroll} from './hooks/useFieldScroll';
@@ -31,6 +33,7 @@ import {WebsiteSection} from './sections/WebsiteSection';
 
 interface MarkerFormProps {
   heading: string;
+  target: MarkerDraftTarget;
   defaultValues: MarkerFormValues;
   /** Shown when `onSave` rejects with `NotFoundError`. */
   notFoundMessage: string;
@@ -39,6 +42,7 @@ interface MarkerFormProps {
 
 export function MarkerForm({
   heading,
+  target,
   defaultValues,
   notFoundMessage,
   onSave,
@@ -50,7 +54,12 @@ export function MarkerForm({
   });
   const {overlayName, openOverlay, closeOverlay} = useEditorOverlay();
   const {scrollViewRef, trackField, scrollToFirstField} = useFieldScroll();
-  const imports = useImageImports(form, openOverlay);
+  const {storeDraft, closeDraft} = useDraftPersistence(form, target);
+  const imports = useImageImports({
+    form,
+    storeDraft,
+    onCameraFailure: openOverlay,
+  });
   const submission = useMarkerSubmit({
     form,
     waitForImports: imports.waitForImports,
@@ -60,6 +69,7 @@ export function MarkerForm({
   const {discardPrompt} = useEditorExit({
     hasChanges: form.formState.isDirty || imports.isActive,
     isSaved: submission.isSaved,
+    onExit: closeDraft,
   });
 
   return (
@@ -90,7 +100,7 @@ export function MarkerForm({
           }>
           <PositionSection onAdjust={() => openOverlay('position')} />
           <View onLayout={trackField('title')}>
-            <TitleSection />
+            <TitleSection isNewMarker={'mapId' in target} />
           </View>
           <IconSection onPress={() => openOverlay('icon')} />
           <View onLayout={trackField('note')}>

@@ -1,7 +1,7 @@
 import {useMapBook} from '@/hooks/mapBooks';
 import {useCreateMarker} from '@/hooks/markers';
-import type {Coordinate} from '@/models/coordinate';
 import {DEFAULT_MARKER_ICON_ID} from '@/models/markerIcons';
+import type {NewMarkerParams} from '@/routes/routes';
 
 import {MarkerForm} from './MarkerForm';
 import {EditorFallback} from './components/EditorFallback';
@@ -9,12 +9,11 @@ import {useInitialData} from './hooks/useInitialData';
 
 const HEADING = 'New marker';
 
-interface NewMarkerEditorProps {
-  mapId: string;
-  coordinate: Coordinate;
-}
-
-export function NewMarkerEditor({mapId, coordinate}: NewMarkerEditorProps) {
+export function NewMarkerEditor({
+  mapId,
+  coordinate,
+  suggestedTitle = '',
+}: NewMarkerParams) {
   const mapBookQuery = useMapBook(mapId);
   const mapBook = useInitialData(mapBookQuery);
   const createMarker = useCreateMarker();
@@ -27,8 +26,9 @@ export function NewMarkerEditor({mapId, coordinate}: NewMarkerEditorProps) {
   return (
     <MarkerForm
       heading={HEADING}
+      target={{mapId}}
       defaultValues={{
-        title: '',
+        title: suggestedTitle,
         note: '',
         phone: '',
         website: '',

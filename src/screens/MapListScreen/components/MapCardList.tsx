@@ -13,15 +13,12 @@ import {MapCard} from './MapCard';
 
 interface MapCardListProps {
   mapBooks: MapBookSummary[];
-  /** Includes the maps that the search hides. */
-  totalMapCount: number;
   onEditMap: (mapBook: MapBookSummary) => void;
   onOpenMap: (mapId: string) => void;
 }
 
 export function MapCardList({
   mapBooks,
-  totalMapCount,
   onEditMap,
   onOpenMap,
 }: MapCardListProps) {
@@ -42,9 +39,9 @@ export function MapCardList({
       ListHeaderComponent={
         <View className="gap-3 px-5 pb-3 pt-4">
           <AppText variant="caption" color="textSecondary">
-            {totalMapCount} of {MAX_MAP_BOOKS} maps
+            {mapBooks.length} of {MAX_MAP_BOOKS} maps
           </AppText>
-          {totalMapCount >= MAX_MAP_BOOKS && (
+          {mapBooks.length >= MAX_MAP_BOOKS && (
             <Banner tone="warning" message={MAP_LIMIT_MESSAGE} />
           )}
         </View>

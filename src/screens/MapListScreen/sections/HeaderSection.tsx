@@ -41,7 +41,7 @@ export function HeaderSection({
       </View>
       {!hasNoMaps && (
         <SearchField
-          label="Search maps"
+          label="Search maps and markers"
           value={searchText}
           onChangeText={onChangeSearchText}
           className="bg-surface"

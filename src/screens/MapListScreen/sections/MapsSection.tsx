@@ -1,29 +1,21 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-
 import {ErrorPanel} from '@/components/ErrorPanel';
-import {IconDisc} from '@/components/IconDisc';
 import {MapTileFan} from '@/components/MapTileFan';
 import {StatusPanel} from '@/components/StatusPanel';
 import {useMapBooks} from '@/hooks/mapBooks';
 import {MAX_MAP_BOOKS} from '@/models/limits';
 import type {MapBookSummary} from '@/models/mapBook';
-import {matchesSearchText} from '@/models/search';
 
 import {MapCardList} from '../components/MapCardList';
 import {MapCardsSkeleton} from '../components/MapCardsSkeleton';
 import {NewMapButton} from '../components/NewMapButton';
 
 interface MapsSectionProps {
-  searchText: string;
-  onClearSearch: () => void;
   onCreateMap: () => void;
   onEditMap: (mapBook: MapBookSummary) => void;
   onOpenMap: (mapId: string) => void;
 }
 
 export function MapsSection({
-  searchText,
-  onClearSearch,
   onCreateMap,
   onEditMap,
   onOpenMap,
@@ -46,27 +38,13 @@ export function MapsSection({
       />
     );
   }
-
-  const matchingMapBooks = mapBooks.filter(({name}) =>
-    matchesSearchText(name, searchText),
-  );
   return (
     <>
-      {matchingMapBooks.length === 0 ? (
-        <StatusPanel
-          illustration={<IconDisc glyph={SearchX} />}
-          title={`No maps match “${searchText.trim()}”`}
-          message="Check the spelling, or try part of the name."
-          action={{label: 'Clear search', onPress: onClearSearch}}
-        />
-      ) : (
-        <MapCardList
-          mapBooks={matchingMapBooks}
-          totalMapCount={mapBooks.length}
-          onEditMap={onEditMap}
-          onOpenMap={onOpenMap}
-        />
-      )}
+      <MapCardList
+        mapBooks={mapBooks}
+        onEditMap={onEditMap}
+        onOpenMap={onOpenMap}
+      />
       <NewMapButton
         isDisabled={mapBooks.length >= MAX_MAP_BOOKS}
         onPress={onCreateMap}

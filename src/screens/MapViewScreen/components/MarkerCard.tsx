@@ -3,24 +3,25 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {MarkerIcon} from '@/components/MarkerIcon';
+import {useOpenMarker} from '@/hooks/useOpenMarker';
+import {Thumbnail} from '@/modals/Thumbnail';
 import type {Marker} from '@/models/marker';
 import {FLOATING_SHADOW} from '@/theme/shadows';
 
-import {useOpenMarker} from '../hooks/useOpenMarker';
 import {getMarkerSubtitle} from '../markerSubtitle';
-import {CoverImage} from './CoverImage';
 
 const VISIBLE_TAG_COUNT = 2;
 
 interface MarkerCardProps {
   marker: Marker;
+  distanceText: string | null;
   /** Includes the gap to the neighboring cards. */
   width: number;
 }
 
-export function MarkerCard({marker, width}: MarkerCardProps) {
+export function MarkerCard({marker, distanceText, width}: MarkerCardProps) {
   const openMarker = useOpenMarker();
-  const subtitle = getMarkerSubtitle(marker);
+  const subtitle = getMarkerSubtitle(marker, distanceText);
   const hiddenTagCount = marker.tags.length - VISIBLE_TAG_COUNT;
 
   return (
@@ -61,7 +62,8 @@ export function MarkerCard({marker, width}: MarkerCardProps) {
           )}
         </View>
         {marker.coverImagePath !== null && (
-          <CoverImage
+          <Thumbnail
+            isCompact
             relativePath={marker.coverImagePath}
             className="h-[88px] w-[88px]"
           />

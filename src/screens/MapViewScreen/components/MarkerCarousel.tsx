@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 
+import {useDistanceFormatter} from '@/hooks/useDistanceFormatter';
 import type {Marker} from '@/models/marker';
 
 import {MarkerCard} from './MarkerCard';
@@ -31,6 +32,7 @@ export function MarkerCarousel({
   selectedMarker,
   onSelect,
 }: MarkerCarouselProps) {
+  const formatDistanceTo = useDistanceFormatter();
   const itemWidth = useWindowDimensions().width - 2 * SIDE_INSET;
   const selectedIndex = markers.indexOf(selectedMarker);
   const [initialIndex] = useState(selectedIndex);
@@ -66,7 +68,11 @@ export function MarkerCarousel({
       data={markers}
       keyExtractor={marker => marker.id}
       renderItem={({item: marker}) => (
-        <MarkerCard marker={marker} width={itemWidth} />
+        <MarkerCard
+          marker={marker}
+          distanceText={formatDistanceTo(marker)}
+          width={itemWidth}
+        />
       )}
       getItemLayout={(_, index) => ({
         index,

@@ -1,28 +1,45 @@
+import clsx from 'clsx';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {MarkerIcon} from '@/components/MarkerIcon';
+import {useOpenMarker} from '@/hooks/useOpenMarker';
+import {Thumbnail} from '@/modals/Thumbnail';
 import type {Marker} from '@/models/marker';
 
-import {useOpenMarker} from '../hooks/useOpenMarker';
 import {getMarkerSubtitle} from '../markerSubtitle';
-import {CoverImage} from './CoverImage';
+import {SelectionCheck} from './SelectionCheck';
 
 interface MarkerRowProps {
   marker: Marker;
+  distanceText: string | null;
+  /** Makes the row a checkbox. Without it the row opens the marker. */
+  isSelected: boolean | undefined;
+  onToggle: () => void;
 }
 
-export function MarkerRow({marker}: MarkerRowProps) {
+export function MarkerRow({
+  marker,
+  distanceText,
+  isSelected,
+  onToggle,
+}: MarkerRowProps) {
   const openMarker = useOpenMarker();
-  const subtitle = getMarkerSubtitle(marker);
+  const subtitle = getMarkerSubtitle(marker, distanceText);
+  const isCheckbox = isSelected !== undefined;
 
   return (
     <Pressable
-      role="button"
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
       aria-label={marker.title}
       accessibilityHint={subtitle}
-      onPress={() => openMarker(marker.id)}
-      className="px-5 active:bg-fill">
+      onPress={() => (isCheckbox ? onToggle() : openMarker(marker.id))}
+      onLongPress={() => onToggle()}
+      className={clsx(
+        'px-5 active:bg-fill',
+        isSelected ? 'bg-accentSoft' : 'bg-transparent',
+      )}>
       <View className="min-h-[88px] flex-row items-center gap-3 border-b border-divider py-2.5">
         <MarkerIcon
           iconId={marker.iconId}
@@ -42,12 +59,14 @@ export function MarkerRow({marker}: MarkerRowProps) {
             </AppText>
           )}
         </View>
-        {marker.coverImagePath !== null && (
-          <CoverImage
+        {!isCheckbox && marker.coverImagePath !== null && (
+          <Thumbnail
+            isCompact
             relativePath={marker.coverImagePath}
             className="h-16 w-16"
           />
         )}
+        {isCheckbox && <SelectionCheck isSelected={isSelected} />}
       </View>
     </Pressable>
   );

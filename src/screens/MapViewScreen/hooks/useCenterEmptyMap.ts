@@ -1,30 +1,21 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useRef} from 'react';
 
-import {useLocationRequest} from '@/hooks/useLocationRequest';
+import {useKnownLocation} from '@/hooks/useKnownLocation';
 
 import type {MapCamera} from './useMapCamera';
-import type {MapLocation} from './useMapLocation';
 
-/** Starts a map without markers at the user's location, if that needs no prompt. */
+/** Centers a map without markers on the user once, if that needs no prompt. */
 export function useCenterEmptyMap(
   isEmpty: boolean,
-  location: MapLocation,
-  camera: MapCamera,
+  {showCoordinate}: MapCamera,
 ): void {
-  const {mutate: requestLocation, data: result} = useLocationRequest();
-  const shouldCenter =
-    isEmpty && location.isPermissionGranted && !location.hasRequested;
+  const coordinate = useKnownLocation();
+  const hasCenteredRef = useRef(false);
 
   useEffect(() => {
-    if (shouldCenter) {
-      requestLocation();
+    if (isEmpty && coordinate !== null && !hasCenteredRef.current) {
+      hasCenteredRef.current = true;
+      showCoordinate(coordinate);
     }
-  }, [shouldCenter, requestLocation]);
-
-  const showCoordinate = useEffectEvent(camera.showCoordinate);
-  useEffect(() => {
-    if (shouldCenter && result?.status === 'found') {
-      showCoordinate(result.coordinate);
-    }
-  }, [shouldCenter, result]);
+  }, [isEmpty, coordinate, showCoordinate]);
 }

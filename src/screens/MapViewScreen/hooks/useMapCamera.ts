@@ -22,7 +22,7 @@ export interface MapCamera {
 
 /** Moves the map on request, and frames the matches of each text search. */
 export function useMapCamera({
-  searchText,
+  filterText,
   matchingMarkers,
 }: MarkerFilterState): MapCamera {
   const canvasRef = useRef<MapCanvasHandle>(null);
@@ -34,10 +34,10 @@ export function useMapCamera({
   });
 
   useEffect(() => {
-    if (searchText.trim() !== '') {
+    if (filterText.trim() !== '') {
       showMatches();
     }
-  }, [searchText]);
+  }, [filterText]);
 
   const showCoordinate = useCallback((coordinate: Coordinate) => {
     canvasRef.current?.showRegion(getRegionForCoordinates([coordinate]));

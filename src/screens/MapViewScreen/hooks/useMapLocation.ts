@@ -8,7 +8,8 @@ import {useLocationRequest} from '@/hooks/useLocationRequest';
 import type {Coordinate} from '@/models/coordinate';
 import type {LocationResult} from '@/services/LocationService';
 
-type LocationPurpose = 'addMarker' | 'centerMap';
+type LocationPurpose = 'addMarker' | 'centerMap' | 'sortList';
+type FixListener = (coordinate: Coordinate, accuracyMeters: number) => void;
 
 export type LocationFailure = Exclude<LocationResult['status'], 'found'>;
 
@@ -19,10 +20,7 @@ export interface MapLocation {
   failure: LocationFailure | null;
   /** True if `failure` answers a button press, and is not only the known permission state. */
   hasRequested: boolean;
-  requestLocation: (
-    purpose: LocationPurpose,
-    onFound: (coordinate: Coordinate) => void,
-  ) => void;
+  requestLocation: (purpose: LocationPurpose, onFound?: FixListener) => void;
   dismissFailure: () => void;
 }
 
@@ -35,7 +33,7 @@ export function useMapLocation(): MapLocation {
 
   function requestLocation(
     nextPurpose: LocationPurpose,
-    onFound: (coordinate: Coordinate) => void,
+    onFound?: FixListener,
   ) {
     setPurpose(nextPurpose);
     setIsDismissed(false);
@@ -43,7 +41,7 @@ export function useMapLocation(): MapLocation {
       onSuccess: result => {
         // A fix can take seconds, and the user may have opened another screen since.
         if (result.status === 'found' && navigation.isFocused()) {
-          onFound(result.coordinate);
+          onFound?.(result.coordinate, result.accuracyMeters);
         }
       },
       onSettled: refreshPermission,

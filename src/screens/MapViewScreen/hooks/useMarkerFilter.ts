@@ -1,5 +1,9 @@
 import {useMemo, useState} from 'react';
 
+import {
+  type CoordinateInput,
+  parseCoordinateInput,
+} from '@/models/coordinateInput';
 import type {Marker} from '@/models/marker';
 import {filterMarkers} from '@/models/search';
 import {type Tag, countTags} from '@/models/tag';
@@ -8,6 +12,9 @@ const NO_MARKERS: Marker[] = [];
 
 export interface MarkerFilterState {
   searchText: string;
+  coordinateInput: CoordinateInput;
+  /** `searchText`, or '' if it is a position or map link that no marker contains. */
+  filterText: string;
   /** The tags of this map, most used first. */
   tags: Tag[];
   selectedTagNames: string[];
@@ -34,13 +41,21 @@ export function useMarkerFilter(
       ),
     [toggledTagNames, tags],
   );
+  const coordinateInput = useMemo(
+    () => parseCoordinateInput(searchText),
+    [searchText],
+  );
+  const isSearch =
+    coordinateInput.kind === 'notPosition' ||
+    filterMarkers(markers, {searchText, tagNames: []}).length > 0;
+  const filterText = isSearch ? searchText : '';
   const matchingMarkers = useMemo(
     () =>
       filterMarkers(markers, {
-        searchText,
+        searchText: filterText,
         tagNames: selectedTagNames,
       }),
-    [markers, searchText, selectedTagNames],
+    [markers, filterText, selectedTagNames],
   );
 
   function toggleTag(tagName: string) {
@@ -58,9 +73,11 @@ export function useMarkerFilter(
 
   return {
     searchText,
+    coordinateInput,
+    filterText,
     tags,
     selectedTagNames,
-    isActive: searchText.trim() !== '' || selectedTagNames.length > 0,
+    isActive: filterText.trim() !== '' || selectedTagNames.length > 0,
     totalMarkerCount: markers.length,
     matchingMarkers,
     setSearchText,

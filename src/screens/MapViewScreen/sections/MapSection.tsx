@@ -1,9 +1,11 @@
+import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useCallback, useEffect, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/IconButton';
+import {LightStatusBar} from '@/components/LightStatusBar';
 import {renderMarkerPin} from '@/components/MarkerPin';
 import {useFloatingActionsHeight} from '@/components/useFloatingActionsHeight';
 import type {Coordinate} from '@/models/coordinate';
@@ -16,6 +18,7 @@ import {useCenterEmptyMap} from '../hooks/useCenterEmptyMap';
 import type {MapCamera} from '../hooks/useMapCamera';
 import type {MapLocation} from '../hooks/useMapLocation';
 import type {MarkerFilterState} from '../hooks/useMarkerFilter';
+import {useViewPreferences} from '../hooks/useViewPreferences';
 
 const SEARCH_BAR_HEIGHT = 56;
 const TAG_CHIPS_HEIGHT = 44;
@@ -27,6 +30,7 @@ interface MapSectionProps {
   /** The list covers the map, which stays mounted and keeps its position. */
   isCovered: boolean;
   onLongPress: (coordinate: Coordinate) => void;
+  onChangeMapType: () => void;
 }
 
 export function MapSection({
@@ -35,8 +39,10 @@ export function MapSection({
   location,
   isCovered,
   onLongPress,
+  onChangeMapType,
 }: MapSectionProps) {
   const {MapCanvas} = useServices();
+  const {mapType} = useViewPreferences();
   const insets = useSafeAreaInsets();
   const actionsHeight = useFloatingActionsHeight();
   const {matchingMarkers} = filter;
@@ -49,7 +55,7 @@ export function MapSection({
   const selectedMarker = matchingMarkers.find(
     ({id}) => id === selectedMarkerId,
   );
-  useCenterEmptyMap(filter.totalMarkerCount === 0, location, camera);
+  useCenterEmptyMap(filter.totalMarkerCount === 0, camera);
 
   // The card can cover the selected marker, so this waits for the card's height.
   useEffect(() => {
@@ -65,6 +71,7 @@ export function MapSection({
 
   return (
     <View aria-hidden={isCovered} className="absolute inset-0">
+      {mapType === 'satellite' && !isCovered && <LightStatusBar />}
       <MapCanvas
         ref={canvasRef}
         initialRegion={initialRegion}
@@ -77,6 +84,7 @@ export function MapSection({
           left: 8,
           right: 8,
         }}
+        mapType={mapType}
         markers={matchingMarkers}
         selectedMarkerId={selectedMarkerId}
         renderMarker={renderMarkerPin}
@@ -89,7 +97,14 @@ export function MapSection({
         pointerEvents="box-none"
         style={{bottom: actionsHeight}}
         className="absolute inset-x-0">
-        <View className="mb-3 mr-3 self-end">
+        <View className="mb-3 mr-3 gap-2 self-end">
+          <IconButton
+            glyph={Layers}
+            glyphSize={20}
+            label="Map type"
+            isFloating
+            onPress={onChangeMapType}
+          />
           <IconButton
             glyph={LocateFixed}
             label="My location"

@@ -5,6 +5,7 @@ import {Badge} from '@/components/Badge';
 import {MarkerIcon} from '@/components/MarkerIcon';
 import {useMapBook} from '@/hooks/mapBooks';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
+import {useDistanceFormatter} from '@/hooks/useDistanceFormatter';
 import {formatRelativeTime} from '@/models/formatting';
 import type {Marker} from '@/models/marker';
 
@@ -14,6 +15,7 @@ interface HeaderSectionProps {
 
 export function HeaderSection({marker}: HeaderSectionProps) {
   const {data: mapBook} = useMapBook(marker.mapId);
+  const formatDistanceTo = useDistanceFormatter();
   const updatedText = `Updated ${formatRelativeTime(marker.updatedAt, useCurrentDate())}`;
 
   return (
@@ -29,7 +31,9 @@ export function HeaderSection({marker}: HeaderSectionProps) {
             {marker.title}
           </AppText>
           <AppText variant="caption" color="textTertiary">
-            {[mapBook?.name, updatedText].filter(Boolean).join(' · ')}
+            {[mapBook?.name, formatDistanceTo(marker), updatedText]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
         </View>
       </View>

@@ -12,6 +12,8 @@ interface FullScreenDialogProps {
   title: string;
   /** Called for the bar's button and Android Back. */
   onDismiss: () => void;
+  /** At the trailing edge of the bar. */
+  barButton?: ReactNode;
   /** A sheet that covers this dialog. */
   overlay?: ReactNode;
   children: ReactNode;
@@ -21,6 +23,7 @@ interface FullScreenDialogProps {
 export function FullScreenDialog({
   title,
   onDismiss,
+  barButton,
   overlay,
   children,
 }: FullScreenDialogProps) {
@@ -37,7 +40,9 @@ export function FullScreenDialog({
       style={StyleSheet.absoluteFill}>
       <Screen overlay={overlay}>
         <KeyboardAvoidingArea>
-          <TopBar dismissKind="back" title={title} onDismiss={onDismiss} />
+          <TopBar dismissKind="back" title={title} onDismiss={onDismiss}>
+            {barButton}
+          </TopBar>
           {children}
         </KeyboardAvoidingArea>
       </Screen>

@@ -1,12 +1,10 @@
 import {Button} from '@/components/Button';
-import {ColorSwatches} from '@/components/ColorSwatches';
+import {IconPicker} from '@/components/IconPicker';
 import {MarkerPin} from '@/components/MarkerPin';
 import {Sheet} from '@/components/Sheet';
-import {MARKER_ICON_GROUPS} from '@/models/markerIcons';
 
 import {useDraftMarker} from '../hooks/useDraftMarker';
 import {useMarkerForm} from '../hooks/useMarkerForm';
-import {IconGroup} from './IconGroup';
 
 interface IconSheetProps {
   onClose: () => void;
@@ -24,19 +22,12 @@ export function IconSheet({onClose}: IconSheetProps) {
       }
       footer={<Button label="Done" onPress={onClose} />}
       onDismiss={onClose}>
-      <ColorSwatches
-        selectedHex={iconColour}
-        onSelect={hex => setValue('iconColour', hex, {shouldDirty: true})}
+      <IconPicker
+        iconId={iconId}
+        iconColour={iconColour}
+        onSelectIcon={id => setValue('iconId', id, {shouldDirty: true})}
+        onSelectColor={hex => setValue('iconColour', hex, {shouldDirty: true})}
       />
-      {MARKER_ICON_GROUPS.map(group => (
-        <IconGroup
-          key={group.label}
-          group={group}
-          selectedIconId={iconId}
-          selectedColor={iconColour}
-          onSelect={id => setValue('iconId', id, {shouldDirty: true})}
-        />
-      ))}
     </Sheet>
   );
 }

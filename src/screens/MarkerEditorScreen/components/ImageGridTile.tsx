@@ -4,9 +4,8 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {Spinner} from '@/components/Spinner';
+import {Thumbnail} from '@/modals/Thumbnail';
 import type {ImageFile} from '@/models/markerImage';
-
-import {Thumbnail} from './Thumbnail';
 
 interface ImageGridTileProps {
   /** Null while the import is pending. */

@@ -10,9 +10,8 @@ import {useReorderableDrag} from 'react-native-reorderable-list';
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {Icon} from '@/components/Icon';
+import {Thumbnail} from '@/modals/Thumbnail';
 import type {ImageFile} from '@/models/markerImage';
-
-import {Thumbnail} from './Thumbnail';
 
 const DRAG_DELAY_MS = 200;
 

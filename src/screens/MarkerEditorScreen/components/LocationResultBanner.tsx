@@ -1,9 +1,7 @@
 import {Banner} from '@/components/Banner';
+import {APPROXIMATE_FIX_MESSAGE, isApproximateFix} from '@/models/locationFix';
 import type {LocationResult} from '@/services/LocationService';
 import {useServices} from '@/services/ServicesContext';
-
-/** A position with a larger error, as from a coarse-only permission, gets a warning. */
-const MAX_PRECISE_ACCURACY_METERS = 100;
 
 interface LocationResultBannerProps {
   result: LocationResult | undefined;
@@ -45,16 +43,8 @@ export function LocationResultBanner({
       />
     );
   }
-  if (
-    result?.status === 'found' &&
-    result.accuracyMeters > MAX_PRECISE_ACCURACY_METERS
-  ) {
-    return (
-      <Banner
-        tone="warning"
-        message="Your location is only approximate. Check the pin’s position."
-      />
-    );
+  if (result?.status === 'found' && isApproximateFix(result.accuracyMeters)) {
+    return <Banner tone="warning" message={APPROXIMATE_FIX_MESSAGE} />;
   }
   return null;
 }

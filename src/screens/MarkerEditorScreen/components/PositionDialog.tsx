@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useState} from 'react';
 import {Keyboard, ScrollView, View} from 'react-native';
@@ -15,6 +16,7 @@ import {usePositionForm} from '../hooks/usePositionForm';
 import {CoordinateFields} from './CoordinateFields';
 import {FullScreenDialog} from './FullScreenDialog';
 import {LocationResultBanner} from './LocationResultBanner';
+import {PasteResultBanner} from './PasteResultBanner';
 import {PositionMap} from './PositionMap';
 
 interface PositionDialogProps {
@@ -26,7 +28,7 @@ export function PositionDialog({onClose}: PositionDialogProps) {
   const markerForm = useMarkerForm();
   const marker = useDraftMarker();
   const position = usePositionForm(markerForm.getValues('coordinate'));
-  const {locationRequest} = position;
+  const {locationRequest, pasteRequest} = position;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {isDirty} = position.form.formState;
 
@@ -35,11 +37,31 @@ export function PositionDialog({onClose}: PositionDialogProps) {
     position.moveToCurrentLocation();
   }
 
+  function pastePosition() {
+    Keyboard.dismiss();
+    position.moveToPastedPosition();
+  }
+
+  function applyPastedTitle() {
+    const input = pasteRequest.data;
+    if (
+      input?.kind === 'position' &&
+      input.title !== null &&
+      markerForm.getValues('title') === ''
+    ) {
+      markerForm.setValue('title', input.title, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+  }
+
   function applyCoordinate(coordinate: Coordinate) {
     // The fields round the coordinate, and rounding alone is no change.
     if (isDirty) {
       markerForm.setValue('coordinate', coordinate, {shouldDirty: true});
     }
+    applyPastedTitle();
     onClose();
   }
 
@@ -56,6 +78,16 @@ export function PositionDialog({onClose}: PositionDialogProps) {
     <FullScreenDialog
       title="Position"
       onDismiss={requestClose}
+      barButton={
+        <Button
+          variant="text"
+          size="compact"
+          glyph={ClipboardPaste}
+          label="Paste"
+          onPress={pastePosition}
+          className="mr-1"
+        />
+      }
       overlay={
         isConfirmingDiscard && (
           <DiscardChangesSheet
@@ -85,6 +117,10 @@ export function PositionDialog({onClose}: PositionDialogProps) {
           <LocationResultBanner
             result={locationRequest.data}
             hasFailed={locationRequest.isError}
+          />
+          <PasteResultBanner
+            result={pasteRequest.data}
+            hasFailed={pasteRequest.isError}
           />
         </ScrollView>
         <View className="px-5 py-3">

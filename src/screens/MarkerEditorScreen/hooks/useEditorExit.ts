@@ -3,7 +3,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useShowToast} from '@/hooks/useShowToast';
@@ -11,6 +11,8 @@ import {useShowToast} from '@/hooks/useShowToast';
 interface EditorExitOptions {
   hasChanges: boolean;
   isSaved: boolean;
+  /** Called when the user leaves the editor, with or without saving. */
+  onExit: () => void;
 }
 
 interface EditorExit {
@@ -22,17 +24,29 @@ interface EditorExit {
 export function useEditorExit({
   hasChanges,
   isSaved,
+  onExit,
 }: EditorExitOptions): EditorExit {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const needsConfirmation = hasChanges && !isSaved;
 
-  usePreventRemove(hasChanges && !isSaved, ({data}) => {
+  usePreventRemove(needsConfirmation, ({data}) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  const reportUnblockedExit = useEffectEvent(() => {
+    if (!needsConfirmation) {
+      onExit();
+    }
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => reportUnblockedExit()),
+    [navigation],
+  );
 
   // usePreventRemove blocks goBack until its own effects have seen isSaved.
   useEffect(() => {
@@ -44,7 +58,10 @@ export function useEditorExit({
 
   return {
     discardPrompt: blockedAction && {
-      onDiscard: () => navigation.dispatch(blockedAction),
+      onDiscard: () => {
+        onExit();
+        navigation.dispatch(blockedAction);
+      },
       onKeepEditing: () => setBlockedAction(null),
     },
   };

@@ -11,6 +11,13 @@ import type {MarkerFormMethods} from './useMarkerForm';
 export type PickerSource = 'camera' | 'library';
 export type CameraFailure = 'cameraDenied' | 'cameraUnavailable';
 
+interface ImageImportOptions {
+  form: MarkerFormMethods;
+  /** Awaited before a picker opens, because the system may then kill the app. */
+  storeDraft: () => Promise<void>;
+  onCameraFailure: (failure: CameraFailure) => void;
+}
+
 export interface ImageImports {
   /** True until the picker has copied the selection, which continues after it closes. */
   isPicking: boolean;
@@ -27,10 +34,11 @@ export interface ImageImports {
 }
 
 /** Picks images, imports them in order and appends each to the form's `images`. */
-export function useImageImports(
-  form: MarkerFormMethods,
-  onCameraFailure: (failure: CameraFailure) => void,
-): ImageImports {
+export function useImageImports({
+  form,
+  storeDraft,
+  onCameraFailure,
+}: ImageImportOptions): ImageImports {
   const {imagePicker} = useServices();
   const {importImage} = useImageDraft();
   const [isPicking, setIsPicking] = useState(false);
@@ -78,6 +86,7 @@ export function useImageImports(
     let result: ImagePickerResult;
     setIsPicking(true);
     try {
+      await storeDraft();
       result = await openPicker(source);
     } catch {
       setHasPickerFailed(true);

@@ -11,6 +11,8 @@ import {
 } from '@/models/coordinate';
 import type {MapCanvasHandle} from '@/services/MapCanvas';
 
+import {usePositionPaste} from './usePositionPaste';
+
 interface PositionForm {
   form: UseFormReturn<CoordinateFormValues, unknown, Coordinate>;
   mapRef: RefObject<MapCanvasHandle | null>;
@@ -19,16 +21,19 @@ interface PositionForm {
   moveMarker: (coordinate: Coordinate) => void;
   locationRequest: ReturnType<typeof useLocationRequest>;
   moveToCurrentLocation: () => void;
+  pasteRequest: ReturnType<typeof usePositionPaste>;
+  moveToPastedPosition: () => void;
   changeText: (fieldName: keyof CoordinateFormValues, text: string) => void;
 }
 
 /**
- * Keeps the marker and the Latitude and Longitude fields in sync. A manual
- * change resets `locationRequest`, so that a late result cannot overwrite it.
+ * Keeps the marker and the Latitude and Longitude fields in sync. Each
+ * change resets both requests, so that a late result cannot overwrite it.
  */
 export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
   const mapRef = useRef<MapCanvasHandle>(null);
   const locationRequest = useLocationRequest();
+  const pasteRequest = usePositionPaste();
   const [coordinate, setCoordinate] = useState(initialCoordinate);
   const form = useForm<CoordinateFormValues, unknown, Coordinate>({
     resolver: zodResolver(coordinateFormSchema),
@@ -49,24 +54,45 @@ export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
     form.setValue('longitude', formatDegrees(target.longitude), options);
   }
 
-  function moveMarker(target: Coordinate) {
+  function showPosition(target: Coordinate) {
+    setPosition(target);
+    mapRef.current?.panToCoordinate(target);
+  }
+
+  function resetRequests() {
     locationRequest.reset();
+    pasteRequest.reset();
+  }
+
+  function moveMarker(target: Coordinate) {
+    resetRequests();
     setPosition(target);
   }
 
   function moveToCurrentLocation() {
+    resetRequests();
     locationRequest.mutate(undefined, {
       onSuccess: result => {
         if (result.status === 'found') {
-          setPosition(result.coordinate);
-          mapRef.current?.panToCoordinate(result.coordinate);
+          showPosition(result.coordinate);
+        }
+      },
+    });
+  }
+
+  function moveToPastedPosition() {
+    resetRequests();
+    pasteRequest.mutate(undefined, {
+      onSuccess: input => {
+        if (input.kind === 'position') {
+          showPosition(input.coordinate);
         }
       },
     });
   }
 
   function changeText(fieldName: keyof CoordinateFormValues, text: string) {
-    locationRequest.reset();
+    resetRequests();
     form.setValue(fieldName, text, options);
     const result = coordinateFormSchema.safeParse(form.getValues());
     if (result.success) {
@@ -82,6 +108,8 @@ export function usePositionForm(initialCoordinate: Coordinate): PositionForm {
     moveMarker,
     locationRequest,
     moveToCurrentLocation,
+    pasteRequest,
+    moveToPastedPosition,
     changeText,
   };
 }

@@ -7,9 +7,9 @@ import {AppText} from '@/components/AppText';
 import {AppTextInput} from '@/components/AppTextInput';
 import {Chip} from '@/components/Chip';
 import {FieldError} from '@/components/FieldError';
+import {TagSuggestions} from '@/modals/TagSuggestions';
 import {MAX_TAGS_PER_MARKER} from '@/models/limits';
 
-import {TagSuggestions} from '../components/TagSuggestions';
 import {useTagInput} from '../hooks/useTagInput';
 
 export function TagsSection() {

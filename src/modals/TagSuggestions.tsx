@@ -1,22 +1,33 @@
+import type {LucideIcon} from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import {ScrollView} from 'react-native';
 
 import {Chip} from '@/components/Chip';
+import {useMatchingTags} from '@/hooks/useMatchingTags';
+import {getTagName} from '@/models/tag';
 
-import {useTagSuggestions} from '../hooks/useTagSuggestions';
+const MAX_SUGGESTIONS = 10;
 
 interface TagSuggestionsProps {
   excludedTags: string[];
   searchText: string;
+  /** Precedes the tag in each chip's accessibility label. */
+  actionLabel?: string;
+  glyph?: LucideIcon;
   onSelect: (displayName: string) => void;
 }
 
 export function TagSuggestions({
   excludedTags,
   searchText,
+  actionLabel = 'Add tag',
+  glyph = Plus,
   onSelect,
 }: TagSuggestionsProps) {
-  const suggestions = useTagSuggestions(excludedTags, searchText);
+  const excludedNames = new Set(excludedTags.map(getTagName));
+  const suggestions = useMatchingTags(searchText)
+    .filter(({name}) => !excludedNames.has(name))
+    .slice(0, MAX_SUGGESTIONS);
 
   if (suggestions.length === 0) {
     return null;
@@ -32,8 +43,8 @@ export function TagSuggestions({
         <Chip
           key={name}
           label={displayName}
-          accessibilityLabel={`Add tag ${displayName}`}
-          leadingGlyph={Plus}
+          accessibilityLabel={`${actionLabel} ${displayName}`}
+          leadingGlyph={glyph}
           onPress={() => onSelect(displayName)}
         />
       ))}

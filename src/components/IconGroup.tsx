@@ -1,18 +1,19 @@
 import {Pressable, View} from 'react-native';
 
-import {AppText} from '@/components/AppText';
-import {Icon} from '@/components/Icon';
-import {MarkerIcon} from '@/components/MarkerIcon';
-import {MARKER_GLYPHS} from '@/components/markerGlyphs';
 import {
   MARKER_ICON_LABELS,
   type MarkerIconGroup,
   type MarkerIconId,
 } from '@/models/markerIcons';
 
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {MarkerIcon} from './MarkerIcon';
+import {MARKER_GLYPHS} from './markerGlyphs';
+
 interface IconGroupProps {
   group: MarkerIconGroup;
-  selectedIconId: MarkerIconId;
+  selectedIconId: MarkerIconId | undefined;
   selectedColor: string;
   onSelect: (iconId: MarkerIconId) => void;
 }

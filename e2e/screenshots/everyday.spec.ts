@@ -1,0 +1,162 @@
+import {
+  ANTIMERIDIAN_MAP_NAME,
+  LONGEST_MAP_NAME,
+} from '../../dev/sampleData/extremes/names';
+import {getButton, getField} from '../support/locators';
+import {openMap} from '../support/navigation';
+import {expect, test} from '../support/test';
+
+const DAY_MS = 86_400_000;
+const PLACE_LINK =
+  'https://www.google.com/maps/place/Caf%C3%A9+Sol/@41.8,-87.6,14z/data=!3d41.8902!4d-87.6412';
+const SHORT_LINK = 'https://maps.app.goo.gl/AbCdEf123';
+
+test('search everything', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday'});
+  await page.getByRole('searchbox').fill('coffee');
+  await captureScreenshot('search-results');
+
+  await page.getByRole('searchbox').fill('wi');
+  await captureScreenshot('search-results-markers');
+
+  await page.getByRole('searchbox').fill('xyz');
+  await captureScreenshot('search-no-match');
+
+  await getButton(page, 'Clear search').click();
+  await app.waitUntilIdle();
+  await app.updateSettings({databaseReads: 'slow'});
+  await page.getByRole('searchbox').fill('park');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreenshot('search-loading');
+
+  await app.updateSettings({databaseReads: 'failing'});
+  await captureScreenshot('search-error');
+});
+
+test('map tools', async ({app, page, captureScreenshot}) => {
+  await app.open({
+    data: 'everyday',
+    settings: {location: 'granted', clipboardText: SHORT_LINK},
+  });
+  await openMap(page);
+  await page.getByRole('searchbox').fill(PLACE_LINK);
+  await captureScreenshot('paste-position');
+
+  await page.getByRole('searchbox').fill(SHORT_LINK);
+  await getButton(page, 'Corner Roastery marker').dispatchEvent('click');
+  await captureScreenshot('paste-short-link');
+
+  await getButton(page, 'Clear search text').click();
+  await getButton(page, 'Map type').click();
+  await captureScreenshot('map-type');
+
+  await page.getByRole('radio', {name: 'Standard'}).click();
+  await getButton(page, 'Add at my location').click();
+  await captureScreenshot('marker-editor-at-location');
+
+  await getButton(page, 'Adjust position').click();
+  await getButton(page, 'Paste').click();
+  await captureScreenshot('paste-position-screen');
+});
+
+test('sort and selection', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday', settings: {location: 'granted'}});
+  await openMap(page);
+  await getButton(page, 'List').click();
+  await getButton(page, 'Sort: Newest').click();
+  await captureScreenshot('sort-options');
+
+  await page.getByRole('radio', {name: 'Distance'}).click();
+  await captureScreenshot('sort-distance');
+
+  await getButton(page, 'Select markers').click();
+  await captureScreenshot('selection-empty');
+
+  await getButton(page, 'Select all').click();
+  await page.getByRole('checkbox', {checked: true}).nth(1).click();
+  await captureScreenshot('selection');
+
+  await getButton(page, 'Tag').click();
+  await captureScreenshot('selection-tag-add');
+
+  await page.getByRole('radio', {name: 'Remove a tag'}).click();
+  await page.getByRole('radio', {name: 'espresso'}).click();
+  await captureScreenshot('selection-tag-remove');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Icon').click();
+  await captureScreenshot('selection-icon');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Move').click();
+  await page.getByRole('radio', {name: 'Lisbon in May'}).click();
+  await captureScreenshot('selection-move');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Delete').click();
+  await captureScreenshot('selection-delete');
+
+  await getButton(page, 'Delete').click();
+  await captureScreenshot('selection-undo');
+});
+
+test('selection over the limit', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'extremes', settings: {hasMapsKey: false}});
+  await openMap(page, ANTIMERIDIAN_MAP_NAME);
+  await getButton(page, 'Select markers').click();
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Copy').click();
+  await page.getByRole('radio', {name: LONGEST_MAP_NAME}).click();
+  await getButton(page, 'Copy').click();
+  await captureScreenshot('selection-limit');
+});
+
+test('tags', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday'});
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Tags').click();
+  await captureScreenshot('tags');
+
+  await getButton(page, /^espresso, /).click();
+  await captureScreenshot('tags-rename');
+
+  await getField(page, 'Tag name').fill('quiet');
+  await captureScreenshot('tags-merge');
+});
+
+test('recently deleted', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday', settings: {hasMapsKey: false}});
+  await openMap(page, 'Weekend hikes');
+  await getButton(page, 'Select markers').click();
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Delete').click();
+  await page.getByRole('dialog').getByLabel('Delete', {exact: true}).click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await app.updateSettings({clockOffsetMs: 27 * DAY_MS});
+  await getButton(page, 'Edit map').click();
+  await getButton(page, 'Delete map').click();
+  await getButton(page, 'Delete').click();
+  await app.restart();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Recently deleted').click();
+  await captureScreenshot('recently-deleted');
+
+  await getButton(page, /^Restore /)
+    .nth(1)
+    .click();
+  await captureScreenshot('recently-deleted-map-gone');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Delete all').click();
+  await captureScreenshot('recently-deleted-delete-all');
+
+  await getButton(page, 'Delete all').click();
+  await captureScreenshot('recently-deleted-empty');
+});
+
+test('no tags', async ({app, page, captureScreenshot}) => {
+  await app.open();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Tags').click();
+  await captureScreenshot('tags-empty');
+});

@@ -1,0 +1,108 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Banner} from '@/components/Banner';
+import {ChoiceRow} from '@/components/ChoiceRow';
+import {MapTile} from '@/components/MapTile';
+import {OptionRow} from '@/components/OptionRow';
+import {SearchField} from '@/components/SearchField';
+import {useMapBooks} from '@/hooks/mapBooks';
+import {MAX_MAP_BOOKS, MAX_MARKERS_PER_MAP} from '@/models/limits';
+import type {MapBook} from '@/models/mapBook';
+import {matchesSearchText} from '@/models/search';
+
+import {NewMapSheet} from './MapEditorSheet';
+import {SubmitSheet} from './SubmitSheet';
+
+const MIN_MAP_COUNT_FOR_SEARCH = 8;
+
+interface MapPickerSheetProps {
+  title: string;
+  message?: string;
+  submitLabel: string;
+  excludedMapId: string;
+  onSubmit: (mapBook: MapBook) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Selects the destination of markers: an existing map or a new one. */
+export function MapPickerSheet({
+  message,
+  excludedMapId,
+  onSubmit,
+  ...sheetProps
+}: MapPickerSheetProps) {
+  const {data: mapBooks = [], isError, refetch} = useMapBooks();
+  const [searchText, setSearchText] = useState('');
+  const [selectedMapId, setSelectedMapId] = useState<string | null>(null);
+  const [isCreatingMap, setIsCreatingMap] = useState(false);
+  const listedMapBooks = mapBooks.filter(
+    ({id, name}) => id !== excludedMapId && matchesSearchText(name, searchText),
+  );
+  const selectedMapBook = listedMapBooks.find(({id}) => id === selectedMapId);
+
+  function selectCreatedMap(mapId: string) {
+    setSearchText('');
+    setSelectedMapId(mapId);
+    setIsCreatingMap(false);
+  }
+
+  if (isCreatingMap) {
+    return (
+      <NewMapSheet
+        onCreated={selectCreatedMap}
+        onClose={() => setIsCreatingMap(false)}
+      />
+    );
+  }
+  return (
+    <SubmitSheet
+      {...sheetProps}
+      isSubmitDisabled={selectedMapBook === undefined}
+      onSubmit={async () => selectedMapBook && onSubmit(selectedMapBook)}>
+      {message !== undefined && (
+        <AppText color="textSecondary">{message}</AppText>
+      )}
+      {isError && (
+        <Banner
+          tone="error"
+          message="Couldn’t load your maps."
+          action={{label: 'Try again', onPress: refetch}}
+        />
+      )}
+      {mapBooks.length >= MIN_MAP_COUNT_FOR_SEARCH && (
+        <SearchField
+          label="Search maps"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <View role="radiogroup" aria-label="Map" className="gap-2">
+        {listedMapBooks.map(({id, name, colour, markerCount}) => (
+          <ChoiceRow
+            key={id}
+            illustration={<MapTile color={colour} coordinates={[]} size={40} />}
+            label={name}
+            caption={`${markerCount} of ${MAX_MARKERS_PER_MAP} markers`}
+            isSelected={id === selectedMapId}
+            onSelect={() => setSelectedMapId(id)}
+          />
+        ))}
+        {listedMapBooks.length === 0 && searchText !== '' && (
+          <AppText color="textSecondary" className="py-3 text-center">
+            No maps match. Try part of the name.
+          </AppText>
+        )}
+        {mapBooks.length < MAX_MAP_BOOKS && (
+          <OptionRow
+            glyph={Plus}
+            label="New map"
+            onPress={() => setIsCreatingMap(true)}
+          />
+        )}
+      </View>
+    </SubmitSheet>
+  );
+}

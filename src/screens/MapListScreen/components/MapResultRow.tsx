@@ -1,0 +1,41 @@
+import {AppText} from '@/components/AppText';
+import {MapTile} from '@/components/MapTile';
+import {useMarkerCoordinates} from '@/hooks/mapBooks';
+import {formatCount} from '@/models/formatting';
+import type {MapBookSummary} from '@/models/mapBook';
+import {findMatchRange} from '@/models/searchMatch';
+
+import {MatchText} from './MatchText';
+import {ResultRow} from './ResultRow';
+
+interface MapResultRowProps {
+  mapBook: MapBookSummary;
+  searchText: string;
+  onPress: () => void;
+}
+
+export function MapResultRow({
+  mapBook,
+  searchText,
+  onPress,
+}: MapResultRowProps) {
+  const {data: coordinates} = useMarkerCoordinates(mapBook.id);
+  const markerCountText = formatCount(mapBook.markerCount, 'marker');
+
+  return (
+    <ResultRow
+      illustration={
+        <MapTile color={mapBook.colour} coordinates={coordinates} size={40} />
+      }
+      accessibilityLabel={`${mapBook.name}, ${markerCountText}`}
+      onPress={onPress}>
+      <MatchText
+        text={mapBook.name}
+        range={findMatchRange(mapBook.name, searchText)}
+      />
+      <AppText variant="caption" color="textTertiary">
+        {markerCountText}
+      </AppText>
+    </ResultRow>
+  );
+}
