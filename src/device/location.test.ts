@@ -122,6 +122,23 @@ describe('getCurrentLocation', () => {
     expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
   });
 
+  it('requests the permission when none is granted', async () => {
+    await createIosService('denied').getCurrentLocation();
+
+    expect(requestMultiple).toHaveBeenCalledWith([
+      PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
+    ]);
+  });
+
+  it('requests no permission after a coarse-only grant on Android', async () => {
+    const location = createAndroidService({coarse: 'granted', fine: 'denied'});
+    mockPosition({highAccuracy: 'SUCCESS', lowAccuracy: 'SUCCESS'});
+
+    await location.getCurrentLocation();
+
+    expect(requestMultiple).not.toHaveBeenCalled();
+  });
+
   it('limits the timeout and the age of a cached position', async () => {
     mockPosition({highAccuracy: 'SUCCESS', lowAccuracy: 'SUCCESS'});
 

@@ -44,7 +44,11 @@ export function createLocationService(): LocationService {
     },
 
     async getCurrentLocation() {
-      const statuses = await requestMultiple(permissions);
+      // With a coarse-only grant, each request would ask for precise location again.
+      const checkedStatuses = await checkMultiple(permissions);
+      const statuses = Object.values(checkedStatuses).includes(RESULTS.GRANTED)
+        ? checkedStatuses
+        : await requestMultiple(permissions);
       wasRequestDenied = !Object.values(statuses).includes(RESULTS.GRANTED);
       if (wasRequestDenied) {
         return {status: 'denied'};
