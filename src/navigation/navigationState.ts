@@ -35,11 +35,11 @@ function createDraftRoutes({
       ];
 }
 
-/** A map is open while its screen is anywhere in the stack. */
+/** The topmost map in the stack, even if other screens cover it. */
 export function findOpenMapId(
   state: NavigationState | undefined,
 ): string | null {
-  const route = state?.routes.find(({name}) => name === 'MapView');
+  const route = state?.routes.filter(({name}) => name === 'MapView').at(-1);
   const params = route?.params as RouteParams['MapView'] | undefined;
   return params?.mapId ?? null;
 }
