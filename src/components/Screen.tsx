@@ -1,5 +1,12 @@
+import {NavigationContext} from '@react-navigation/native';
 import clsx from 'clsx';
-import {type ReactNode, useCallback, useState} from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 
 import {OverlayContext} from './OverlayContext';
@@ -17,15 +24,30 @@ export function Screen({
   className = 'bg-background',
 }: ScreenProps) {
   const [overlayCount, setOverlayCount] = useState(0);
+  const navigation = useContext(NavigationContext);
+  const isInOverlay = useContext(OverlayContext) !== null;
+  const hasOverlay = overlayCount > 0;
 
   const registerOverlay = useCallback(() => {
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, []);
 
+  // The iOS back swipe would remove the screen with its overlay's input or running task.
+  useEffect(() => {
+    if (hasOverlay && !isInOverlay) {
+      navigation?.setOptions({gestureEnabled: false});
+      return () => navigation?.setOptions({gestureEnabled: true});
+    }
+  }, [hasOverlay, isInOverlay, navigation]);
+
   return (
     <View className={clsx('flex-1 overflow-hidden', className)}>
-      <View aria-hidden={overlayCount > 0} className="flex-1">
+      <View
+        // A flattened view would reparent its children whenever aria-hidden changes, which reloads an Android map.
+        collapsable={false}
+        aria-hidden={hasOverlay}
+        className="flex-1">
         {children}
       </View>
       <OverlayContext value={registerOverlay}>{overlay}</OverlayContext>
