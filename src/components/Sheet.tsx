@@ -79,8 +79,9 @@ export function Sheet({
           style={{minHeight: insets.top + 12}}
           className="pointer-events-none grow"
         />
-        <Animated.View {...slideTransition} style={styles.shrinkable}>
-          <Animated.View style={[styles.shrinkable, dragStyle]}>
+        <Animated.View style={[styles.shrinkable, dragStyle]}>
+          {/* The slide fixes its end position when it starts, so the keyboard must move only its parent. */}
+          <Animated.View {...slideTransition} style={styles.shrinkable}>
             <View
               style={{paddingBottom: insets.bottom}}
               className="max-h-[700px] shrink rounded-t-sheet bg-surface">
