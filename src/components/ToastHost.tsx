@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import {useAtom} from 'jotai';
+import X from 'lucide-react-native/icons/x';
 import {useEffect} from 'react';
 import {Pressable, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
@@ -10,6 +11,7 @@ import {type Toast, toastAtom} from '@/atoms/toast';
 import {DARK_COLORS} from '@/theme/colors';
 
 import {AppText} from './AppText';
+import {IconButton} from './IconButton';
 import {getToastDurationMs} from './toastDuration';
 import {useAnnouncement} from './useAnnouncement';
 import {FADE_TRANSITION} from './useSlideTransition';
@@ -37,6 +39,8 @@ export function ToastHost() {
 
   return (
     <View
+      // A flattened view would reparent the toast whenever pointerEvents changes.
+      collapsable={false}
       pointerEvents={toast?.action ? 'box-none' : 'none'}
       style={{bottom: insets.bottom + BOTTOM_OFFSET}}
       className="absolute inset-x-5">
@@ -63,7 +67,7 @@ function ToastContent({message, action, onDismiss}: ToastContentProps) {
   );
 
   return (
-    <View className="w-full max-w-[350px] flex-row self-center rounded-lg bg-toast">
+    <View className="w-full max-w-[350px] flex-row items-center self-center rounded-lg bg-toast">
       <AppText
         role="alert"
         variant="label"
@@ -72,18 +76,27 @@ function ToastContent({message, action, onDismiss}: ToastContentProps) {
         {message}
       </AppText>
       {action && (
-        <Pressable
-          role="button"
-          aria-label={action.label}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-          className="justify-center px-5 active:opacity-60">
-          <AppText variant="button" style={ACTION_TEXT_STYLE}>
-            {action.label}
-          </AppText>
-        </Pressable>
+        <>
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            className="min-h-12 justify-center px-3 active:opacity-60">
+            <AppText variant="button" style={ACTION_TEXT_STYLE}>
+              {action.label}
+            </AppText>
+          </Pressable>
+          <IconButton
+            glyph={X}
+            glyphSize={18}
+            color="white"
+            label="Dismiss message"
+            onPress={onDismiss}
+          />
+        </>
       )}
     </View>
   );

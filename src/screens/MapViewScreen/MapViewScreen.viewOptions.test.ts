@@ -72,6 +72,18 @@ it.each([
   },
 );
 
+it('explains that sorting by distance needs the location', async () => {
+  const {services} = await openList();
+  services.location.result = {status: 'denied'};
+  await pressButton('Sort: Newest');
+
+  await pressRadio('Distance');
+
+  expect(
+    await screen.findByText(/^Sorting by distance needs your location/),
+  ).toBeOnTheScreen();
+});
+
 it('shows the distance on a card', async () => {
   await openMapView(MARKERS, createServicesWithLocation());
 

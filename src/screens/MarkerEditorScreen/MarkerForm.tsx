@@ -100,7 +100,9 @@ export function MarkerForm({
           }>
           <PositionSection onAdjust={() => openOverlay('position')} />
           <View onLayout={trackField('title')}>
-            <TitleSection isNewMarker={'mapId' in target} />
+            <TitleSection
+              hasSuggestion={'mapId' in target && defaultValues.title !== ''}
+            />
           </View>
           <IconSection onPress={() => openOverlay('icon')} />
           <View onLayout={trackField('note')}>

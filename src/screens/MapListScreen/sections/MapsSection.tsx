@@ -1,6 +1,7 @@
 import {ErrorPanel} from '@/components/ErrorPanel';
 import {MapTileFan} from '@/components/MapTileFan';
 import {StatusPanel} from '@/components/StatusPanel';
+import {usePickImportFile} from '@/hooks/importDocuments';
 import {useMapBooks} from '@/hooks/mapBooks';
 import {MAX_MAP_BOOKS} from '@/models/limits';
 import type {MapBookSummary} from '@/models/mapBook';
@@ -21,6 +22,7 @@ export function MapsSection({
   onOpenMap,
 }: MapsSectionProps) {
   const {data: mapBooks, isPending, isError, refetch} = useMapBooks();
+  const pickImportFile = usePickImportFile();
 
   if (isPending) {
     return <MapCardsSkeleton />;
@@ -35,6 +37,10 @@ export function MapsSection({
         title="No maps yet"
         message="Make one for a trip, favourite cafés or anything else."
         action={{label: 'Create a map', onPress: onCreateMap}}
+        secondaryAction={{
+          label: 'Import from another app',
+          onPress: pickImportFile,
+        }}
       />
     );
   }

@@ -33,7 +33,7 @@ export function CoordinateInputResult({
         glyph={Link}
         message={COORDINATE_INPUT_MESSAGES[input.kind]}
         isFloating={isFloating}
-        className="mx-3 mt-2"
+        className="mx-3 my-2"
       />
     );
   }
@@ -47,7 +47,7 @@ export function CoordinateInputResult({
       onPress={() => onAddMarker(input.coordinate, input.title)}
       style={isFloating && FLOATING_SHADOW}
       className={clsx(
-        'mx-3 mt-2 min-h-14 flex-row items-center gap-2.5 rounded-xl border bg-surface px-3 py-2 active:bg-fill',
+        'mx-3 my-2 min-h-14 flex-row items-center gap-2.5 rounded-xl border bg-surface px-3 py-2 active:bg-fill',
         isFloating ? 'border-floatingBorder' : 'border-divider',
       )}>
       <Icon glyph={MapPinPlus} color="accent" />

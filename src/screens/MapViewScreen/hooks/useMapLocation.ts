@@ -18,8 +18,8 @@ export interface MapLocation {
   pendingPurpose: LocationPurpose | null;
   /** Null once dismissed. */
   failure: LocationFailure | null;
-  /** True if `failure` answers a button press, and is not only the known permission state. */
-  hasRequested: boolean;
+  /** Null until a button is pressed; `failure` is then only the known permission state. */
+  latestPurpose: LocationPurpose | null;
   requestLocation: (purpose: LocationPurpose, onFound?: FixListener) => void;
   dismissFailure: () => void;
 }
@@ -63,7 +63,7 @@ export function useMapLocation(): MapLocation {
     isPermissionGranted: permission === 'granted',
     pendingPurpose: request.isPending ? purpose : null,
     failure: isDismissed ? null : getFailure(),
-    hasRequested: purpose !== null,
+    latestPurpose: purpose,
     requestLocation,
     dismissFailure: () => setIsDismissed(true),
   };

@@ -5,7 +5,12 @@ import {useServices} from '@/services/ServicesContext';
 
 import type {LocationFailure, MapLocation} from './useMapLocation';
 
-export type MapNotice = 'limit' | 'noMapsKey' | 'offline' | LocationFailure;
+export type MapNotice =
+  | 'limit'
+  | 'noMapsKey'
+  | 'offline'
+  | 'distanceSortUnavailable'
+  | LocationFailure;
 
 interface MapNoticeState {
   notice: MapNotice | null;
@@ -30,8 +35,11 @@ export function useMapNotice(
     dismiss?: () => void;
   }[] = [
     {
-      notice: location.failure,
-      applies: location.hasRequested,
+      notice:
+        location.latestPurpose === 'sortList'
+          ? 'distanceSortUnavailable'
+          : location.failure,
+      applies: location.latestPurpose !== null && location.failure !== null,
       dismiss: location.dismissFailure,
     },
     {

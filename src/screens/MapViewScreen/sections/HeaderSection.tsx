@@ -49,7 +49,9 @@ export function HeaderSection({
           />
         </>
       )}
-      <TagFilterChips filter={filter} isFloating={isFloating} />
+      {filter.coordinateInput.kind === 'notPosition' && (
+        <TagFilterChips filter={filter} isFloating={isFloating} />
+      )}
     </View>
   );
 }

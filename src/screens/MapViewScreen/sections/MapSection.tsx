@@ -22,6 +22,8 @@ import {useViewPreferences} from '../hooks/useViewPreferences';
 
 const SEARCH_BAR_HEIGHT = 56;
 const TAG_CHIPS_HEIGHT = 44;
+/** With the margin of a fitted region, this keeps markers clear of the round buttons. */
+const MAP_BUTTONS_PADDING = 36;
 
 interface MapSectionProps {
   filter: MarkerFilterState;
@@ -70,7 +72,11 @@ export function MapSection({
   }, []);
 
   return (
-    <View aria-hidden={isCovered} className="absolute inset-0">
+    <View
+      // A flattened view would reparent the map whenever isCovered changes, and Android then recreates it.
+      collapsable={false}
+      aria-hidden={isCovered}
+      className="absolute inset-0">
       {mapType === 'satellite' && !isCovered && <LightStatusBar />}
       <MapCanvas
         ref={canvasRef}
@@ -82,7 +88,7 @@ export function MapSection({
             (filter.tags.length > 0 ? TAG_CHIPS_HEIGHT : 0),
           bottom: actionsHeight + cardHeight,
           left: 8,
-          right: 8,
+          right: MAP_BUTTONS_PADDING,
         }}
         mapType={mapType}
         markers={matchingMarkers}

@@ -33,6 +33,10 @@ const BANNERS = {
     glyph: LocateOff,
     message: 'Turn on location services to see where you are.',
   },
+  distanceSortUnavailable: {
+    glyph: LocateOff,
+    message: 'Sorting by distance needs your location. Check that it’s on.',
+  },
   timeout: {
     tone: 'warning',
     glyph: LocateOff,
@@ -55,8 +59,13 @@ export function NoticeSection({
 }: NoticeSectionProps) {
   const {externalLinks} = useServices();
 
+  const settingsAction = {
+    label: 'Settings',
+    onPress: () => externalLinks.openAppSettings(),
+  };
   const actions: Partial<Record<MapNotice, LabeledAction>> = {
-    denied: {label: 'Settings', onPress: () => externalLinks.openAppSettings()},
+    denied: settingsAction,
+    distanceSortUnavailable: settingsAction,
     offline: isListMode ? undefined : {label: 'Show list', onPress: onShowList},
   };
 

@@ -6,10 +6,10 @@ import {MAX_TITLE_LENGTH} from '@/models/limits';
 import {useMarkerForm} from '../hooks/useMarkerForm';
 
 interface TitleSectionProps {
-  isNewMarker: boolean;
+  hasSuggestion: boolean;
 }
 
-export function TitleSection({isNewMarker}: TitleSectionProps) {
+export function TitleSection({hasSuggestion}: TitleSectionProps) {
   const {control} = useMarkerForm();
   const {dirtyFields} = useFormState({control, name: 'title'});
 
@@ -21,7 +21,7 @@ export function TitleSection({isNewMarker}: TitleSectionProps) {
       lengthLimit={MAX_TITLE_LENGTH}
       placeholder="Name this place"
       // Typing replaces a suggested title.
-      selectTextOnFocus={isNewMarker && !dirtyFields.title}
+      selectTextOnFocus={hasSuggestion && !dirtyFields.title}
       enterKeyHint="done"
     />
   );
