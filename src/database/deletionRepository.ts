@@ -1,6 +1,5 @@
 import {NotFoundError} from '@/models/errors';
 import type {MapBook} from '@/models/mapBook';
-import type {MarkerWithImages} from '@/models/marker';
 import type {MarkerImage} from '@/models/markerImage';
 
 import {IN_JSON_ARRAY, type Transaction} from './database';

@@ -22,9 +22,6 @@ export async function openDatabase(
     }
     // These pragmas cannot be changed inside a transaction.
     await connection.execute('PRAGMA foreign_keys = ON');
-    // One page then holds a map's entries in `markers_by_map`, so a move splits
-    // few pages. It applies only to a new file, and must precede WAL mode.
-    await connection.execute('PRAGMA page_size = 16384');
     await connection.execute('PRAGMA journal_mode = WAL');
     // Image files are deleted after a commit, so a power cut must not undo one.
     await connection.execute('PRAGMA synchronous = FULL');

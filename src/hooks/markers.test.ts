@@ -10,9 +10,9 @@ import {
   useMapBooks,
   useMarkerCoordinates,
 } from './mapBooks';
+import {useDeleteMarkers} from './markerSelection';
 import {
   useCreateMarker,
-  useDeleteMarker,
   useMarker,
   useMarkers,
   useTags,
@@ -38,7 +38,7 @@ async function renderMarkerHooks() {
     },
     createMarker: useCreateMarker().mutateAsync,
     updateMarker: useUpdateMarker().mutateAsync,
-    deleteMarker: useDeleteMarker().mutateAsync,
+    deleteMarkers: useDeleteMarkers().mutateAsync,
   }));
   await waitFor(() => expect(result.current.data.tags).toHaveLength(1));
   return {result, mapId, markerId};
@@ -81,7 +81,7 @@ it('refreshes every view of a marker after it is updated', async () => {
 it('refreshes every view of a marker after it is deleted', async () => {
   const {result, markerId} = await renderMarkerHooks();
 
-  await act(() => result.current.deleteMarker(markerId));
+  await act(() => result.current.deleteMarkers([markerId]));
 
   await waitFor(() =>
     expect(result.current.data).toMatchObject({
@@ -98,7 +98,7 @@ it('reads and writes while offline', async () => {
   onlineManager.setOnline(false);
   const {result, markerId} = await renderMarkerHooks();
 
-  await act(() => result.current.deleteMarker(markerId));
+  await act(() => result.current.deleteMarkers([markerId]));
 
   await waitFor(() => expect(result.current.data.markers).toEqual([]));
 });

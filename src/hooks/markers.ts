@@ -8,17 +8,12 @@ import {
 
 import {findMarker, listMarkers} from '@/database/markerRepository';
 import {listTags} from '@/database/tagRepository';
-import {
-  createMarker,
-  deleteMarker,
-  updateMarker,
-} from '@/features/notebook/markers';
+import {createMarker, updateMarker} from '@/features/notebook/markers';
 import type {Marker, MarkerWithImages} from '@/models/marker';
 import type {MarkerFields} from '@/models/markerForm';
 import type {Tag} from '@/models/tag';
 
 import {useDatabase, useNotebook} from './DatabaseProvider';
-import {type NotebookMutation, useNotebookMutation} from './notebook';
 import {queryKeys} from './queryKeys';
 import {useInvalidateQueries} from './useInvalidateQueries';
 
@@ -79,10 +74,6 @@ export function useUpdateMarker(): UseMutationResult<
     onSuccess: (mapId, {markerId}) =>
       invalidateQueries(getAffectedQueryKeys(mapId, markerId)),
   });
-}
-
-export function useDeleteMarker(): NotebookMutation<string> {
-  return useNotebookMutation(deleteMarker);
 }
 
 function getAffectedQueryKeys(mapId: string, markerId: string): QueryKey[] {

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 
-import {deleteMarker} from '@/features/notebook/markers';
+import {deleteMarkers} from '@/features/notebook/markers';
 import {purgeDeletedItems} from '@/features/notebook/recentlyDeleted';
 
 import {
@@ -101,7 +101,7 @@ it('removes a thumbnail with its image', async () => {
   const {notebook, imageStore, marker, relativePath} =
     await openNotebookWithImages();
   const uri = await imageStore.getThumbnailUri(relativePath);
-  await deleteMarker(notebook, marker.id);
+  await deleteMarkers(notebook, [marker.id]);
 
   await purgeDeletedItems(notebook, [marker.id]);
 

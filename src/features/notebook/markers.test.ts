@@ -12,7 +12,7 @@ import {
   seedMarkers,
   simulateFullDatabase,
 } from '../../../test/seed';
-import {createMarker, deleteMarker, updateMarker} from './markers';
+import {createMarker, deleteMarkers, updateMarker} from './markers';
 
 it('stores every field of a marker as text or number', async () => {
   const {notebook, database, mapId} = await openTestNotebook();
@@ -47,7 +47,7 @@ it('lists markers newest first', async () => {
 
 it.each([
   ['updated', updateMarker],
-  ['deleted', deleteMarker],
+  ['deleted', deleteMarkers],
 ])(
   "sets the map's updatedAt when a marker is %s",
   async (_name, changeMarker) => {
@@ -151,7 +151,7 @@ it('keeps the image files of a deleted marker', async () => {
   const {services, notebook, imageStore, mapId} = await openTestNotebook();
   const marker = await seedMarker(services, mapId, {imageCount: 2});
 
-  await deleteMarker(notebook, marker.id);
+  await deleteMarkers(notebook, [marker.id]);
 
   await imageStore.removeUnreferencedFiles();
   expect(await listImageFiles(services)).toHaveLength(2);

@@ -61,10 +61,3 @@ export function deleteMarkers(
     deleteMarkerRows(transaction, markerIds, getTimestamp()),
   );
 }
-
-export function deleteMarker(
-  notebook: Notebook,
-  markerId: string,
-): Promise<void> {
-  return deleteMarkers(notebook, [markerId]);
-}

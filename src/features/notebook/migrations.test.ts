@@ -6,7 +6,7 @@ import {openDatabase} from '@/database/openDatabase';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {buildMapBookFields, buildMarkerFields} from '../../../test/fields';
 import {runWithNotebook} from '../../../test/seed';
-import {deleteMarker} from './markers';
+import {deleteMarkers} from './markers';
 import {restoreMarkers} from './recentlyDeleted';
 
 it.each([1, 5, 6])(
@@ -30,7 +30,7 @@ it.each([1, 5, 6])(
     await database.close();
 
     const marker = await runWithNotebook(services, async notebook => {
-      await deleteMarker(notebook, markerId);
+      await deleteMarkers(notebook, [markerId]);
       await restoreMarkers(notebook, {markerIds: [markerId]});
       return findMarker(notebook.database, markerId);
     });

@@ -15,7 +15,7 @@ import {
   seedMarkers,
 } from '../../../test/seed';
 import {deleteMapBook} from './mapBooks';
-import {deleteMarker, deleteMarkers} from './markers';
+import {deleteMarkers} from './markers';
 import type {Notebook} from './notebook';
 import {
   loadRecentlyDeleted,
@@ -38,6 +38,10 @@ async function openNotebookWithMarker() {
     imageCount: 2,
   });
   return {...context, marker};
+}
+
+function deleteMarker(notebook: Notebook, markerId: string) {
+  return deleteMarkers(notebook, [markerId]);
 }
 
 function restoreMarker(notebook: Notebook, markerId: string) {

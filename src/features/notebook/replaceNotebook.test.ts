@@ -13,7 +13,7 @@ import {
   seedMarkers,
 } from '../../../test/seed';
 import {deleteMapBook} from './mapBooks';
-import {deleteMarker} from './markers';
+import {deleteMarkers} from './markers';
 import {loadRecentlyDeleted} from './recentlyDeleted';
 import {replaceNotebook} from './replaceNotebook';
 
@@ -75,7 +75,7 @@ describe('replaceNotebook', () => {
 
   it('clears Recently deleted', async () => {
     const {notebook, marker, otherMapId} = await openSeededNotebook();
-    await deleteMarker(notebook, marker.id);
+    await deleteMarkers(notebook, [marker.id]);
     await deleteMapBook(notebook, otherMapId);
 
     await replaceNotebook(notebook, EMPTY_CONTENTS);
