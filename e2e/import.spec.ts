@@ -1,5 +1,9 @@
 import {readFileSync} from 'node:fs';
 
+import {
+  buildKml,
+  buildPlacemarks,
+} from '../test/fixtures/import/generatedFiles';
 import {AppDriver} from './support/AppDriver';
 import {getButton} from './support/locators';
 import {openListedMarker, openMap, openMarker} from './support/navigation';
@@ -19,6 +23,19 @@ test('a Google My Maps export becomes a map that shows its markers', async ({
 
   await expect(getButton(page, 'Café da Sé marker')).toBeVisible();
   await expect(getButton(page, 'Bridge & river marker')).toBeVisible();
+});
+
+test('10,000 points are split into 100 maps', async ({app, page}) => {
+  await app.open();
+  await app.chooseDocument(getButton(page, 'Import from another app'), {
+    fileName: 'Stops.kml',
+    content: buildKml('Stops', buildPlacemarks(10_000)),
+  });
+
+  await getButton(page, 'Split into 100 maps').click();
+  await getButton(page, 'Import').click();
+
+  await expect(page.getByText('100 of 100 maps')).toBeVisible();
 });
 
 test('a shared KMZ brings its images to another phone', async ({

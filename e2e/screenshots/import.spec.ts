@@ -95,9 +95,13 @@ test('limits', async ({app, page, captureScreenshot}) => {
   await getButton(page, 'Split into 3 maps').click();
   await captureScreenshot('import-split');
 
+  const rows = Array.from(
+    {length: 101},
+    (_, index) => `Walk ${index + 1},Car park,41.${index},-8.${index ** 3}`,
+  );
   await app.receiveDocument({
-    fileName: 'Portugal.kml',
-    content: buildKml('Portugal stops', buildPlacemarks(10_050)),
+    fileName: 'Walks.csv',
+    content: ['map,title,lat,lon', ...rows].join('\n'),
   });
   await expect(page.getByText(/This needs 101 new maps/)).toBeVisible();
   await captureScreenshot('import-too-many-maps');

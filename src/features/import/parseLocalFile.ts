@@ -4,9 +4,10 @@ import {
   type ColumnChoice,
   type ImportFileResult,
   MAX_IMPORT_FILE_BYTES,
+  ZIP_SIGNATURE,
+  hasZipSignature,
   parseImportFile,
 } from './parsing';
-import {ZIP_SIGNATURE, hasZipSignature} from './parsing/zipSignature';
 
 /** Reads only the first bytes of an archive or of a file that is too large. */
 export async function parseLocalFile(

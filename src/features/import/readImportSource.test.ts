@@ -113,6 +113,17 @@ describe('an archive', () => {
     });
   });
 
+  it('is refused with more than 500 KML entries', async () => {
+    const entries = Array.from({length: 501}, (_, index) => [
+      `${index}.kml`,
+      PORTO_KML,
+    ]);
+
+    expect(await readDocument(buildZip(Object.fromEntries(entries)))).toEqual({
+      kind: 'archiveTooLarge',
+    });
+  });
+
   it('gives its name to an unnamed map', async () => {
     const archive = buildZip({
       'doc.kml': buildKml('', buildPlacemark('Bridge')),

@@ -16,6 +16,7 @@ import {
   type ImportContents,
   type ImportSource,
   MAX_ARCHIVE_BYTES,
+  MAX_KML_ENTRY_COUNT,
   type SourceFailure,
 } from './importSource';
 import {parseLocalFile} from './parseLocalFile';
@@ -71,6 +72,9 @@ async function readEntries(
   let queuedBytes = sumSizeBytes(kmlEntries);
 
   for (const entry of queuedEntries) {
+    if (queuedEntries.size > MAX_KML_ENTRY_COUNT) {
+      return {kind: 'archiveTooLarge'};
+    }
     if (queuedBytes > MAX_IMPORT_FILE_BYTES) {
       return {kind: 'tooLarge', limitName: 'bytes'};
     }
@@ -121,8 +125,9 @@ async function parseEntry(
     );
     return result.kind === 'archive' ? {kind: 'unknownFormat'} : result;
   } catch (error) {
-    if (translateStorageError(error) instanceof StorageFullError) {
-      throw translateStorageError(error);
+    const cause = translateStorageError(error);
+    if (cause instanceof StorageFullError) {
+      throw cause;
     }
     return {kind: 'damagedArchive'};
   }

@@ -21,24 +21,31 @@ import {SummarySection} from './sections/SummarySection';
 interface ImportPreviewProps {
   documentPath: string;
   contents: ImportContents;
-  /** Read once, because after the commit every imported marker would be a duplicate. */
-  initialMaps: DestinationMap[];
+  currentMaps: DestinationMap[];
   onChangeColumns?: () => void;
 }
 
 export function ImportPreview({
   documentPath,
   contents,
-  initialMaps,
+  currentMaps,
   onChangeColumns,
 }: ImportPreviewProps) {
-  const [existingMaps] = useState(initialMaps);
+  const task = useImportTask();
+  const [mapsBeforeImport, setMapsBeforeImport] = useState(currentMaps);
+  // After the commit, currentMaps would make every imported marker a duplicate.
+  const existingMaps =
+    task.state.status === 'succeeded' ? mapsBeforeImport : currentMaps;
   const [isChoosingDestination, setIsChoosingDestination] = useState(false);
   const {targets, violation, addedMarkers, groups, options, updateOptions} =
     useImportPlan(contents, existingMaps);
-  const task = useImportTask();
   const {maps, skippedItems} = contents;
   const hasPoints = maps.length > 0;
+
+  function startImport() {
+    setMapsBeforeImport(currentMaps);
+    task.startImport({documentPath, targets});
+  }
 
   return (
     <ImportLayout
@@ -56,7 +63,7 @@ export function ImportPreview({
             violation={violation}
             onChangeColumns={onChangeColumns}
             onSplit={() => updateOptions({allowsSplit: true})}
-            onImport={() => task.startImport({documentPath, targets})}
+            onImport={startImport}
           />
         </>
       }

@@ -69,7 +69,7 @@ export function ImportPreviewScreen({
     <ImportPreview
       documentPath={documentPath}
       contents={source}
-      initialMaps={mapsQuery.data}
+      currentMaps={mapsQuery.data}
       onChangeColumns={
         needsColumns ? () => setIsChoosingColumns(true) : undefined
       }

@@ -1,5 +1,6 @@
 import {
   MAX_ARCHIVE_BYTES,
+  MAX_KML_ENTRY_COUNT,
   type SourceFailure,
 } from '@/features/import/importSource';
 import {
@@ -30,7 +31,7 @@ export function describeFailure(failure: SourceFailure): FailureText {
       return {
         title: 'This isn’t a KMZ file',
         message:
-          'If it’s a zip, unzip it and choose the file inside. If it’s a spreadsheet, save it as CSV.',
+          'Unzip it and choose the file inside. If it’s a spreadsheet, save it as CSV.',
       };
     case 'damagedArchive':
       return {
@@ -50,7 +51,7 @@ export function describeFailure(failure: SourceFailure): FailureText {
     }
     case 'archiveTooLarge':
       return describeLimit(
-        `A KMZ can hold up to ${formatFileSize(MAX_ARCHIVE_BYTES)}.`,
+        `A KMZ can hold up to ${formatFileSize(MAX_ARCHIVE_BYTES)} and ${MAX_KML_ENTRY_COUNT} KML files.`,
       );
     case 'tooLarge':
       return describeLimit(
@@ -74,7 +75,7 @@ export function describeMissingPoints(
 ): string {
   const reasons = new Set(skippedItems.map(item => item.reason));
   if (reasons.has('linkWithoutPosition') || reasons.has('shortLink')) {
-    return 'Its links hold no positions. Add each place’s latitude and longitude, then try again.';
+    return 'Its links hold no positions. Add a latitude and longitude to each place.';
   }
   if (reasons.has('externalLink')) {
     return 'It only links to another map. In Google My Maps, export it with “Keep data up to date” off.';

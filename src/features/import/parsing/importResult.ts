@@ -37,6 +37,8 @@ export type SkipReason =
   | 'imageOverlay'
   /** A NetworkLink to a URL or to a path outside the archive. */
   | 'externalLink'
+  /** An archive entry that is linked but absent, or that cannot be parsed. */
+  | 'unreadableEntry'
   /** A CSV row longer than its header, usually from an unquoted delimiter. */
   | 'extraCells'
   /** A last CSV row that sums the coordinates above it. */

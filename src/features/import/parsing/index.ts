@@ -4,6 +4,7 @@ export {MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ITEMS} from './importLimits';
 export type {
   Adjustment,
   ColumnChoice,
+  ImportFailure,
   ImportFileResult,
   ImportFormat,
   ImportedMap,
@@ -12,3 +13,4 @@ export type {
   SkippedItem,
 } from './importResult';
 export {parseImportFile} from './parseImportFile';
+export {ZIP_SIGNATURE, hasZipSignature} from './zipSignature';

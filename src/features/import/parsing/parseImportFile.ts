@@ -14,8 +14,8 @@ import type {
 } from './importResult';
 import {readKml} from './kml';
 import type {SourceFile} from './sourceFile';
+import {hasZipSignature} from './zipSignature';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XML_ROOT = /<(?:[\w.-]+:)?(gpx|kml|Document|Folder|Placemark)[\s/>]/;
 const JSON_START = /^\s*(\{|\[\s*[{\]])/;
 const OPENING_CODE_FENCE = /^\s*```\w*/;
@@ -33,7 +33,7 @@ export function parseImportFile(
   bytes: Uint8Array,
   columnChoice?: ColumnChoice,
 ): ImportFileResult {
-  if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+  if (hasZipSignature(bytes)) {
     return {kind: 'archive'};
   }
   if (bytes.length > MAX_IMPORT_FILE_BYTES) {

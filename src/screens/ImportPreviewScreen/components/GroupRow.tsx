@@ -35,7 +35,7 @@ const APPEARANCES = {
     glyph: Check,
     color: 'success',
     fillClass: 'bg-successSoft',
-    caption: 'Nothing you have is replaced',
+    caption: 'Importing never replaces anything',
   },
 } as const;
 

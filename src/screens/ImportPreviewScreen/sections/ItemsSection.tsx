@@ -21,12 +21,10 @@ export function ItemsSection({
   includesDuplicates,
   onIncludeDuplicates,
 }: ItemsSectionProps) {
-  const [expandedName, setExpandedName] = useState(
-    () => (groups.find(({name}) => name === 'added') ?? groups[0])?.name,
-  );
+  const [expansion, setExpansion] = useState(() => getInitialExpansion(groups));
   const rows = useMemo(
-    () => groups.flatMap(group => createRows(group, expandedName)),
-    [groups, expandedName],
+    () => groups.flatMap(group => createRows(group, expansion[group.name])),
+    [groups, expansion],
   );
 
   function renderRow({item: row}: {item: Row}) {
@@ -35,9 +33,9 @@ export function ItemsSection({
         return (
           <GroupRow
             group={row}
-            isExpanded={row.name === expandedName}
+            isExpanded={expansion[row.name]}
             onToggle={() =>
-              setExpandedName(row.name === expandedName ? undefined : row.name)
+              setExpansion({...expansion, [row.name]: !expansion[row.name]})
             }
           />
         );
@@ -65,11 +63,21 @@ export function ItemsSection({
   );
 }
 
-function createRows(
-  group: PreviewGroup,
-  expandedName: GroupName | undefined,
-): Row[] {
-  if (group.name !== expandedName) {
+/** With nothing to add, the reasons are visible at once. */
+function getInitialExpansion(
+  groups: PreviewGroup[],
+): Record<GroupName, boolean> {
+  const hasNothingToAdd = groups.every(({name}) => name !== 'added');
+  return {
+    duplicates: hasNothingToAdd,
+    skipped: hasNothingToAdd,
+    adjusted: false,
+    added: true,
+  };
+}
+
+function createRows(group: PreviewGroup, isExpanded: boolean): Row[] {
+  if (!isExpanded) {
     return [group];
   }
   return group.name === 'duplicates'
