@@ -98,6 +98,7 @@ test('cloud backup', async ({app, page, browser, captureScreenshot}) => {
   await subscribe(page);
   await scrollToBackupRows(page);
   await getButton(page, 'Restore').click();
+  await expect(page.getByText('Signed in', {exact: true})).toBeHidden();
   await captureScreenshot('backup-cloud-list-empty');
 
   await getButton(page, 'Close').click();
@@ -111,6 +112,7 @@ test('cloud backup', async ({app, page, browser, captureScreenshot}) => {
   await captureScreenshot('backup-cloud-failed');
 
   await getButton(page, 'Close').click();
+  await scrollToBackupRows(page);
   await captureScreenshot('backup-rows-unfinished');
 
   await getButton(page, 'Retry').click();

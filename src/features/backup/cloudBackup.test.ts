@@ -199,13 +199,28 @@ describe('restoreCloudBackup', () => {
     ]);
   });
 
-  it('rejects a download that does not match its hash', async () => {
+  it('asks before restoring without an image that does not match its hash', async () => {
     const {target, backup, server, images} = await openBothDevices();
-    server.filesByHash.set(images[0].sha256, Buffer.from('truncated'));
+    server.filesByHash.set(images[0].sha256, Buffer.from('damaged'));
+    const controls = createControls();
+
+    await restoreCloudBackup(target, backup, controls);
+
+    expect(controls.confirmRestore.mock.calls).toMatchObject([
+      [{missingImageCount: 1}],
+    ]);
+  });
+
+  it('rejects a data.json that does not match its hash', async () => {
+    const {target, backup, server} = await openBothDevices();
+    server.filesByHash.set(
+      backup.data.sha256,
+      Buffer.from('{"schemaVersion":1,"maps":[],"markers":[]}'),
+    );
 
     await expect(
       restoreCloudBackup(target, backup, createControls()),
-    ).rejects.toThrow(/does not match sha256/);
+    ).rejects.toMatchObject({problem: {kind: 'unreadableData'}});
   });
 
   it('rejects when the backup is deleted during the download', async () => {

@@ -6,7 +6,7 @@ import {
   getBackupDataUrl,
   getBackupImageUrl,
 } from '@/api/backups';
-import {ApiError, ConnectionError} from '@/api/errors';
+import {ApiError} from '@/api/errors';
 import {downloadFile} from '@/api/transfers';
 import {
   deleteTemporaryPath,
@@ -77,15 +77,11 @@ function downloadBackup(
 ): Promise<BackupData> {
   const {files, notebook} = dependencies;
   return runInStagingDirectory(files, async stagingDirectory => {
+    /** Resolves with null for a damaged file. */
     async function downloadVerifiedFile(url: string, sha256: string) {
       const path = `${stagingDirectory}/${createUuid()}`;
       await downloadFile(dependencies, {url, path, signal: controls.signal});
-      if ((await files.computeSha256(path)) !== sha256) {
-        throw new ConnectionError(
-          `The body of ${url} does not match sha256 ${sha256}`,
-        );
-      }
-      return path;
+      return (await files.computeSha256(path)) === sha256 ? path : null;
     }
 
     controls.onProgress({step: 'downloading'});
@@ -94,6 +90,9 @@ function downloadBackup(
       getBackupDataUrl(backup.id),
       backup.data.sha256,
     );
+    if (dataPath === null) {
+      throw new InvalidBackupError({kind: 'unreadableData'});
+    }
     const data = await readBackupData(files, dataPath);
 
     const images = listImages(data);
@@ -120,10 +119,12 @@ function downloadBackup(
             getBackupImageUrl(backup.id, sha256),
             sha256,
           );
-          await files.moveFile(
-            path,
-            `${downloadDirectory}/${getImageEntryPath(sha256)}`,
-          );
+          if (path !== null) {
+            await files.moveFile(
+              path,
+              `${downloadDirectory}/${getImageEntryPath(sha256)}`,
+            );
+          }
         } catch (error) {
           if (!(await isImageMissing(dependencies, backup.id, error))) {
             throw error;

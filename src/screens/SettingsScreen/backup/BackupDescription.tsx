@@ -5,7 +5,7 @@ import {AppText} from '@/components/AppText';
 import {formatFileSize} from '@/models/fileSize';
 import type {NotebookCounts} from '@/models/notebookContents';
 
-import {formatCounts} from './messages';
+import {formatCounts, preventLineBreaks} from './messages';
 
 interface BackupDescriptionProps {
   title: string;
@@ -21,16 +21,15 @@ export function BackupDescription({
   badge,
 }: BackupDescriptionProps) {
   return (
-    <View className="gap-0.5 px-4 py-3">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+    <View accessible className="gap-0.5 px-4 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="bodyStrong" className="shrink">
           {title}
         </AppText>
         {badge}
       </View>
       <AppText variant="caption" color="textSecondary">
-        {formatCounts(counts)} ·{' '}
-        {formatFileSize(sizeBytes).replace(' ', '\u00a0')}
+        {formatCounts(counts)} · {preventLineBreaks(formatFileSize(sizeBytes))}
       </AppText>
     </View>
   );

@@ -88,7 +88,7 @@ export function BackupReadySheet({
         Keep it somewhere other than this phone. Anyone with the file can read
         your maps.
       </AppText>
-      <View accessible className="rounded-xl border border-divider">
+      <View className="rounded-xl border border-divider">
         <BackupDescription
           title={file.fileName}
           counts={file.counts}

@@ -32,12 +32,16 @@ export function CloudBackupDialog({onClose}: CloudBackupDialogProps) {
       return controls.showPrompt(onConfirm => (
         <NoticeSheet
           tone="warning"
-          title="Back up much less than last time?"
+          title="Much less to back up"
           message="Only your latest three backups are kept. If maps are missing here, restore first."
           action={{label: 'Back up anyway', onPress: onConfirm}}
           closeLabel="Cancel"
           onClose={onClose}>
-          <CountComparison phoneCounts={counts} backupCounts={latestBackup} />
+          <CountComparison
+            phoneCounts={counts}
+            backupCounts={latestBackup}
+            backupHeading="Last backup"
+          />
         </NoticeSheet>
       ));
     }

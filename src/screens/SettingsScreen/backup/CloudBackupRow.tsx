@@ -1,13 +1,15 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {CloudBackup} from '@/api/backups';
 import {Badge} from '@/components/Badge';
+import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 
 import {BackupDescription} from './BackupDescription';
-import {formatBackupTime, formatCounts} from './messages';
+import {formatBackupTime} from './messages';
 
 interface CloudBackupRowProps {
   backup: CloudBackup;
@@ -25,24 +27,25 @@ export function CloudBackupRow({
   const time = formatBackupTime(backup.createdAt, useCurrentDate());
 
   return (
-    <View className="justify-center">
-      <Pressable
-        role="button"
-        aria-label={`Restore backup from ${time}`}
-        accessibilityHint={formatCounts(backup)}
-        onPress={() => onRestore()}
-        className="rounded-xl border border-divider pr-8 active:bg-fill">
-        <BackupDescription
-          title={time}
-          counts={backup}
-          sizeBytes={backup.sizeBytes}
-          badge={isLatest && <Badge label="Latest" isAccented />}
+    <View className="rounded-xl border border-divider">
+      <BackupDescription
+        title={time}
+        counts={backup}
+        sizeBytes={backup.sizeBytes}
+        badge={isLatest && <Badge label="Latest" isAccented />}
+      />
+      <View className="flex-row items-center justify-between border-t border-divider pl-2 pr-1">
+        <Button
+          variant="text"
+          size="compact"
+          glyph={CloudDownload}
+          label="Restore"
+          accessibilityLabel={`Restore backup from ${time}`}
+          onPress={onRestore}
         />
-      </Pressable>
-      <View className="absolute right-1">
         <IconButton
           glyph={Trash2}
-          glyphSize={20}
+          glyphSize={18}
           color="textTertiary"
           label={`Delete backup from ${time}`}
           onPress={onDelete}

@@ -18,21 +18,23 @@ interface CountComparisonProps {
   /** Undefined if the phone's counts could not be read. */
   phoneCounts: NotebookCounts | undefined;
   backupCounts: NotebookCounts;
+  backupHeading?: string;
 }
 
 export function CountComparison({
   phoneCounts,
   backupCounts,
+  backupHeading = 'Backup',
 }: CountComparisonProps) {
   return (
     <View className="overflow-hidden rounded-xl border border-divider">
       <View aria-hidden className="flex-row justify-end bg-fill px-4 py-2">
-        {['This phone', 'Backup'].map(heading => (
+        {['This phone', backupHeading].map(heading => (
           <AppText
             key={heading}
             variant="badge"
             color="textSecondary"
-            className="w-[28%] text-right">
+            className="w-1/3 text-right">
             {heading}
           </AppText>
         ))}
@@ -51,7 +53,7 @@ export function CountComparison({
             <AppText color="textSecondary" className="min-w-[16%] text-right">
               {phoneText}
             </AppText>
-            <AppText variant="bodyStrong" className="w-[28%] text-right">
+            <AppText variant="bodyStrong" className="w-1/3 text-right">
               {backupText}
             </AppText>
           </View>

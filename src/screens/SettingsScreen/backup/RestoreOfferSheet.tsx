@@ -28,11 +28,11 @@ export function RestoreOfferSheet({backup, onClose}: RestoreOfferSheetProps) {
     <NoticeSheet
       tone="accent"
       title="Restore your latest backup?"
-      message="Bring your maps, markers and photos to this phone."
+      message="Your maps, markers and photos are in the cloud, ready to bring to this phone."
       action={{label: 'Restore my maps', onPress: () => setIsAccepted(true)}}
       closeLabel="Not now"
       onClose={onClose}>
-      <View accessible className="rounded-xl border border-divider">
+      <View className="rounded-xl border border-divider">
         <BackupDescription
           title={formatBackupTime(backup.createdAt, currentDate)}
           counts={backup}

@@ -12,7 +12,7 @@ import type {BackupSummary} from '@/models/backup';
 
 import {CountComparison} from './CountComparison';
 import {SaveFirstDialog} from './SaveFirstDialog';
-import {formatMissingImages} from './messages';
+import {formatMissingImages, formatSavedMessage} from './messages';
 
 interface RestoreSheetProps {
   summary: BackupSummary;
@@ -27,12 +27,12 @@ export function RestoreSheet({
 }: RestoreSheetProps) {
   const {data: phoneCounts} = useNotebookCounts();
   const [isSaving, setIsSaving] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const [savedSummary, setSavedSummary] = useState<BackupSummary | null>(null);
 
   if (isSaving) {
     return (
       <SaveFirstDialog
-        onSaved={() => setIsSaved(true)}
+        onSaved={setSavedSummary}
         onClose={() => setIsSaving(false)}
       />
     );
@@ -43,7 +43,7 @@ export function RestoreSheet({
       onDismiss={onCancel}
       footer={
         <>
-          {!isSaved && phoneCounts?.mapCount !== 0 && (
+          {savedSummary === null && phoneCounts?.mapCount !== 0 && (
             <Button
               variant="text"
               size="compact"
@@ -76,8 +76,8 @@ export function RestoreSheet({
         phoneCounts={phoneCounts}
         backupCounts={summary.counts}
       />
-      {isSaved && (
-        <Banner glyph={Check} message="A backup of this phone is saved." />
+      {savedSummary && (
+        <Banner glyph={Check} message={formatSavedMessage(savedSummary)} />
       )}
     </Sheet>
   );

@@ -5,12 +5,13 @@ import {
 import type {OperationControls} from '@/features/backup/operation';
 import {deleteTemporaryPath} from '@/features/export/stagingDirectory';
 import {useRefreshBackups} from '@/hooks/backups';
+import type {BackupSummary} from '@/models/backup';
 
 import {OperationDialog} from './OperationDialog';
 import {useBackupDependencies} from './useBackupDependencies';
 
 interface SaveFirstDialogProps {
-  onSaved: () => void;
+  onSaved: (summary: BackupSummary) => void;
   onClose: () => void;
 }
 
@@ -25,7 +26,7 @@ export function SaveFirstDialog({onSaved, onClose}: SaveFirstDialogProps) {
       controls.signal.throwIfAborted();
       if ((await saveBackupFile(dependencies, file)) === 'saved') {
         refreshBackups();
-        onSaved();
+        onSaved(file);
       }
     } finally {
       await deleteTemporaryPath(dependencies.files, file.path);

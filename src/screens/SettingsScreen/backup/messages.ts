@@ -37,7 +37,7 @@ export function formatStoppedTitle(
 ): string {
   return images === undefined || images.completedCount === images.totalCount
     ? `${subject} stopped`
-    : `${subject} stopped at photo ${formatImagePosition(images)}`;
+    : `${subject} stopped at photo ${preventLineBreaks(formatImagePosition(images))}`;
 }
 
 export function formatCounts({
@@ -45,7 +45,13 @@ export function formatCounts({
   markerCount,
   imageCount,
 }: NotebookCounts): string {
-  return `${formatCount(mapCount, 'map')}, ${formatCount(markerCount, 'marker')}, ${formatCount(imageCount, 'photo')}`;
+  return [
+    formatCount(mapCount, 'map'),
+    formatCount(markerCount, 'marker'),
+    formatCount(imageCount, 'photo'),
+  ]
+    .map(preventLineBreaks)
+    .join(', ');
 }
 
 /** For example "9 Feb at 16:05". */
@@ -63,7 +69,13 @@ export function formatLastBackup(
 export function formatOmittedImages({
   missingImageCount,
 }: BackupSummary): string {
-  return `Left out ${formatCount(missingImageCount, 'photo')} that this phone can no longer open.`;
+  return `Left out ${formatCount(missingImageCount, 'photo')} that this phone can’t open. Everything else is in the backup.`;
+}
+
+export function formatSavedMessage(summary: BackupSummary): string {
+  return summary.missingImageCount === 0
+    ? 'A backup of this phone is saved.'
+    : `Saved. ${formatOmittedImages(summary)}`;
 }
 
 export function formatMissingImages({
@@ -78,4 +90,8 @@ function formatImagePosition({
   totalCount,
 }: NonNullable<BackupProgress['images']>): string {
   return `${formatNumber(Math.min(completedCount + 1, totalCount))} of ${formatNumber(totalCount)}`;
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }
