@@ -90,10 +90,6 @@ test('with a linked account', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('lock-forgot-offline');
 
   await app.updateSettings({isOffline: false});
-  // The server refuses a second code so soon after the sign-in.
-  await page.route('**/auth/request', route =>
-    route.fulfill({json: {expiresInSeconds: 600, resendAfterSeconds: 30}}),
-  );
   await getButton(page, 'Send code').click();
   await getField(page, '6-digit code').fill('481');
   await captureScreenshot('lock-recovery-code');

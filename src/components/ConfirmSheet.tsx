@@ -1,3 +1,5 @@
+import type {ReactNode} from 'react';
+
 import {AppText} from './AppText';
 import {Banner} from './Banner';
 import {Button} from './Button';
@@ -13,6 +15,8 @@ interface ConfirmSheetProps {
   errorMessage?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Follows the message. */
+  children?: ReactNode;
 }
 
 /** Asks before a destructive action. */
@@ -25,6 +29,7 @@ export function ConfirmSheet({
   errorMessage,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmSheetProps) {
   return (
     <Sheet
@@ -50,6 +55,7 @@ export function ConfirmSheet({
         />
       }>
       <AppText color="textSecondary">{message}</AppText>
+      {children}
       {errorMessage !== undefined && (
         <Banner tone="error" message={errorMessage} />
       )}

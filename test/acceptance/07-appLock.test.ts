@@ -1,7 +1,9 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {openSettings} from '../account';
-import {enterPasscode, runInBackground} from '../lock';
+import {createLockedServices, enterPasscode, runInBackground} from '../lock';
+import {renderApp} from '../renderApp';
+import {seedMapBook, seedPreferences} from '../seed';
 
 async function enableLockAndRelock() {
   const {services} = await openSettings();
@@ -32,6 +34,17 @@ it('opens the app with 1234', async () => {
   await enterPasscode('1234');
 
   expect(await screen.findByText('Settings')).toBeOnTheScreen();
+});
+
+it('opens the last map with 1234 after a cold launch', async () => {
+  const services = await createLockedServices();
+  const {id} = await seedMapBook(services, {name: 'Lisbon'});
+  await seedPreferences(services, {lastMapId: id});
+  await renderApp(services);
+
+  await enterPasscode('1234');
+
+  expect(await screen.findByLabelText('Search Lisbon')).toBeOnTheScreen();
 });
 
 it('disables the keypad for 30 s after five wrong passcodes', async () => {

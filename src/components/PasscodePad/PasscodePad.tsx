@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {type ReactNode, useState} from 'react';
-import {ScrollView, View, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_PASSCODE_LENGTH} from '@/models/lock';
@@ -105,7 +105,8 @@ export function PasscodePad({
             <AppText
               variant="label"
               color={message.isError ? 'error' : 'textSecondary'}
-              className="text-center tabular-nums">
+              style={styles.message}
+              className="text-center">
               {message.text}
             </AppText>
           )}
@@ -134,3 +135,5 @@ export function PasscodePad({
     </View>
   );
 }
+
+const styles = StyleSheet.create({message: {fontVariant: ['tabular-nums']}});

@@ -113,6 +113,22 @@ it('restarts the lockout after a relaunch', async () => {
   });
 });
 
+it.each([
+  [29_999, 5],
+  [30_000, 0],
+])(
+  'clearExpiredLockout after %i ms leaves failedAttempts at %i',
+  async (durationMs, expected) => {
+    const {services, verifier, readFailedAttempts} = await createVerifier(4);
+    await verifier.verifyPasscode('0000');
+    services.clock.advanceTime(durationMs);
+
+    await verifier.clearExpiredLockout();
+
+    expect(await readFailedAttempts()).toBe(expected);
+  },
+);
+
 it('counts no attempt while secure storage is unreadable', async () => {
   const {services, verifier, readFailedAttempts} = await createVerifier();
   services.secureStorage.isReadFailing = true;

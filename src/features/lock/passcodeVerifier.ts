@@ -20,6 +20,8 @@ export interface PasscodeVerifier {
   getActiveLockout(): Lockout | null;
   /** Rejects, without counting an attempt, if the passcode record is absent or unreadable. */
   verifyPasscode(passcode: string): Promise<PasscodeResult>;
+  /** Keeps the next launch from repeating a lockout that has run its full duration. */
+  clearExpiredLockout(): Promise<void>;
   /** Clears the state in memory after recovery has cleared the stored count. */
   resetAttempts(): void;
 }
@@ -63,8 +65,10 @@ export function createPasscodeVerifier(
       throw new NotFoundError('Secure storage has no passcode record');
     }
 
+    await clearExpiredLockout();
+
     // The attempt is stored as a failure first, so killing the app cannot undo it.
-    const attemptNumber = (failedAttempts % MAX_FAILED_ATTEMPTS) + 1;
+    const attemptNumber = failedAttempts + 1;
     if (!(await storeFailedAttempts(attemptNumber))) {
       // A relaunch resets a count that is only in memory, so each launch costs one lockout.
       lockout = createLockout('attemptNotRecorded', launchTimeMs);
@@ -89,8 +93,16 @@ export function createPasscodeVerifier(
     };
   }
 
+  async function clearExpiredLockout(): Promise<void> {
+    if (failedAttempts >= MAX_FAILED_ATTEMPTS && !getActiveLockout()) {
+      failedAttempts = 0;
+      await storeFailedAttempts(0);
+    }
+  }
+
   return {
     getActiveLockout,
+    clearExpiredLockout: () => enqueue(clearExpiredLockout),
     verifyPasscode: passcode => enqueue(verifyPasscode, passcode),
     resetAttempts() {
       failedAttempts = 0;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import type {PasscodeMessage} from '@/components/PasscodePad';
 import type {PasscodeResult} from '@/features/lock/passcodeVerifier';
@@ -25,6 +25,12 @@ export function usePasscodeCheck(): PasscodeCheck {
   const lockout = verifier.getActiveLockout();
   const secondsRemaining = useSecondsRemaining(lockout?.endTimeMs ?? -Infinity);
   const isLockedOut = lockout !== null && secondsRemaining > 0;
+
+  useEffect(() => {
+    if (!isLockedOut) {
+      verifier.clearExpiredLockout();
+    }
+  }, [isLockedOut, verifier]);
 
   function getErrorMessage() {
     if (isLockedOut) {

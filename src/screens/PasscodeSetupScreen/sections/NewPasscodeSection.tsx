@@ -7,7 +7,11 @@ import {PasscodePad} from '@/components/PasscodePad';
 import {useSession} from '@/hooks/session';
 import {MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH} from '@/models/lock';
 
-const LENGTH_HINT = `${MIN_PASSCODE_LENGTH} to ${MAX_PASSCODE_LENGTH} digits`;
+const CHOOSE_STEP = {
+  title: 'Choose a passcode',
+  hint: `${MIN_PASSCODE_LENGTH} to ${MAX_PASSCODE_LENGTH} digits`,
+};
+const REPEAT_STEP = {title: 'Enter it again', hint: 'To make sure it’s right'};
 
 interface NewPasscodeSectionProps {
   savePasscode: UseMutationResult<void, Error, string>;
@@ -22,6 +26,8 @@ export function NewPasscodeSection({
   const {data: session} = useSession();
   const [chosenPasscode, setChosenPasscode] = useState<string | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
+
+  const {title, hint} = chosenPasscode === null ? CHOOSE_STEP : REPEAT_STEP;
 
   function restartWithError(text: string) {
     setChosenPasscode(null);
@@ -48,8 +54,8 @@ export function NewPasscodeSection({
 
   return (
     <PasscodePad
-      title={chosenPasscode === null ? 'Choose a passcode' : 'Enter it again'}
-      message={{text: errorText ?? LENGTH_HINT, isError: errorText !== null}}
+      title={title}
+      message={{text: errorText ?? hint, isError: errorText !== null}}
       isBusy={savePasscode.isPending}
       onSubmit={submitPasscode}
       onClose={navigation.goBack}

@@ -5,7 +5,7 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useDeleteAccount} from '@/hooks/session';
 import {useShowToast} from '@/hooks/useShowToast';
 
-import {useUnlinkMessage} from '../useUnlinkMessage';
+import {RecoveryWarning} from './RecoveryWarning';
 
 const CONSEQUENCES = [
   'Your cloud backups and the link to your Pinfolio Plus plan will be deleted with it. Your maps stay on this phone. This can’t be undone.',
@@ -20,7 +20,6 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
   const navigation = useNavigation();
   const deleteAccount = useDeleteAccount();
   const showToast = useShowToast();
-  const message = useUnlinkMessage(CONSEQUENCES);
 
   function confirmDelete() {
     deleteAccount.mutate(undefined, {
@@ -42,15 +41,16 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message={message}
+      message={CONSEQUENCES}
       confirmLabel="Delete account"
       isBusy={deleteAccount.isPending}
       errorMessage={
         deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined
       }
       onConfirm={confirmDelete}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      <RecoveryWarning />
+    </ConfirmSheet>
   );
 }
 

@@ -2,7 +2,7 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useSignOut} from '@/hooks/session';
 import {useShowToast} from '@/hooks/useShowToast';
 
-import {useUnlinkMessage} from '../useUnlinkMessage';
+import {RecoveryWarning} from './RecoveryWarning';
 
 interface SignOutSheetProps {
   onClose: () => void;
@@ -11,7 +11,6 @@ interface SignOutSheetProps {
 export function SignOutSheet({onClose}: SignOutSheetProps) {
   const signOut = useSignOut();
   const showToast = useShowToast();
-  const message = useUnlinkMessage('Your maps stay on this phone.');
 
   function finishSignOut() {
     showToast('Signed out');
@@ -21,14 +20,15 @@ export function SignOutSheet({onClose}: SignOutSheetProps) {
   return (
     <ConfirmSheet
       title="Sign out?"
-      message={message}
+      message="Your maps stay on this phone."
       confirmLabel="Sign out"
       isBusy={signOut.isPending}
       errorMessage={
         signOut.isError ? 'Couldn’t sign out. Try again.' : undefined
       }
       onConfirm={() => signOut.mutate(undefined, {onSuccess: finishSignOut})}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      <RecoveryWarning />
+    </ConfirmSheet>
   );
 }
