@@ -28,7 +28,7 @@ def run_process(
     log_path: Path | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run command until the context exits. Without log_path, it inherits stdout and stderr."""
-    with log_path.open("wb") if log_path else nullcontext() as log_file:
+    with log_path.open("ab") if log_path else nullcontext() as log_file:
         process = subprocess.Popen(
             command, cwd=SERVER_DIRECTORY, env=environment, stdout=log_file, stderr=log_file
         )

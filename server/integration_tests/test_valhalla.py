@@ -1,27 +1,18 @@
-from pathlib import Path
-
-import osmium
 import polyline
 import pytest
 
 from dev.app import create_development_app
 from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
-from dev.valhalla import run_valhalla
 
-STREET_NETWORK_PATH = Path(__file__).with_name("street_network.osm")
 ONE_WAY_START = "0.10,10.10"
 ONE_WAY_END = "0.10,10.11"
 
 
 @pytest.fixture(scope="module")
-def client(tmp_path_factory):
-    extract_path = tmp_path_factory.mktemp("osm") / "street_network.osm.pbf"
-    with osmium.SimpleWriter(extract_path) as writer:
-        osmium.apply(STREET_NETWORK_PATH, writer)
-
-    with run_valhalla(extract_path) as routing_url, create_temporary_key_prefix() as key_prefix:
-        settings = DevelopmentSettings(routing_url=routing_url, redis_key_prefix=key_prefix)
+def client(valhalla_url):
+    with create_temporary_key_prefix() as key_prefix:
+        settings = DevelopmentSettings(routing_url=valhalla_url, redis_key_prefix=key_prefix)
         yield create_development_app(settings).test_client()
 
 

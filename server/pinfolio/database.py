@@ -13,7 +13,9 @@ from pinfolio.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECT_TIMEOUT_SECONDS = 3
-POOL_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+# A burst of uploads queues here. The app allows 30 seconds for a response.
+POOL_TIMEOUT_SECONDS = 20
 STATEMENT_TIMEOUT_MS = 10_000
 
 
@@ -44,6 +46,9 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "pool_pre_ping": True,
+        "pool_size": POOL_SIZE,
+        # An overflow connection is closed after use, and reconnecting slows a burst further.
+        "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

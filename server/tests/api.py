@@ -6,6 +6,9 @@ from threading import Barrier
 
 from sqlalchemy import func, select, update
 
+from dev.processes import retry_until_timeout
+from pinfolio.database import db
+
 EMAIL = "user@example.org"
 OTHER_EMAIL = "other@example.org"
 ORIGIN = "43.72956,7.41337"
@@ -51,20 +54,44 @@ def get_error(response):
     return response.status_code, response.json.get("code")
 
 
+def run_concurrently(functions):
+    """Call all functions at once, each in its own thread. Return their results."""
+    barrier = Barrier(len(functions))
+
+    def call_function(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(call_function, functions))
+
+
 def send_concurrently(client, request_count, send_request):
     """Call send_request with a new client in each of request_count threads. Return the statuses."""
-    barrier = Barrier(request_count)
 
-    def get_status_code(_):
-        barrier.wait()
+    def get_status_code():
         return send_request(client.application.test_client()).status_code
 
-    with ThreadPoolExecutor(request_count) as executor:
-        return list(executor.map(get_status_code, range(request_count)))
+    return run_concurrently([get_status_code] * request_count)
+
+
+def send_scheduled_task(client, schedule_name):
+    celery_app = client.application.extensions["celery"]
+    celery_app.send_task(celery_app.conf.beat_schedule[schedule_name]["task"])
+
+
+def count_connections_in_use(client):
+    with client.application.app_context():
+        return db.engine.pool.checkedout()
 
 
 def count_rows(database, model):
     return database.scalar(select(func.count()).select_from(model))
+
+
+@retry_until_timeout
+def wait_for_row_count(database, model, expected_count):
+    assert count_rows(database, model) == expected_count
 
 
 def shorten_expiry(database, model, **duration):

@@ -9,23 +9,16 @@ import pytest
 import urllib3
 
 from dev.processes import SERVER_DIRECTORY, find_free_port, retry_until_timeout
-from dev.production_server import build_environment, build_gunicorn_command, run_production_server
+from dev.production_server import build_environment, build_gunicorn_command
 from tests.api import DESTINATION, EMAIL, ORIGIN, build_headers
 
 ROUTE_PATH = f"/route?from={ORIGIN}&to={DESTINATION}"
 
 
 @pytest.fixture
-def log_path(tmp_path):
-    return tmp_path / "gunicorn.log"
-
-
-@pytest.fixture
-def server(settings, log_path):
-    with (
-        run_production_server(build_environment(settings), log_path) as base_url,
-        urllib3.connection_from_url(base_url, maxsize=40, timeout=30, retries=False) as pool,
-    ):
+def server(start_gunicorn):
+    base_url = start_gunicorn().base_url
+    with urllib3.connection_from_url(base_url, maxsize=40, timeout=30, retries=False) as pool:
         yield pool
 
 

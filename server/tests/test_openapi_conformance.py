@@ -12,8 +12,9 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.openapi import OPENAPI_PATH
+from dev.purchases import FakePurchaseVerifier
 from dev.routing import FakeRoutingEngine
-from tests.api import build_headers, sign_in
+from tests.api import build_headers
 
 RANDOM_SEED = 1
 HIGH_RATE_LIMIT = "10000 per minute"
@@ -32,15 +33,11 @@ schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=schemathesis.Config
 def client(create_client):
     return create_client(
         routing_engine=FakeRoutingEngine(),
+        purchase_verifier=FakePurchaseVerifier(),
         code_request_limit_per_address=HIGH_RATE_LIMIT,
         code_verify_limit_per_address=HIGH_RATE_LIMIT,
         route_limit_per_address=HIGH_RATE_LIMIT,
     )
-
-
-@pytest.fixture
-def session(client, inbox):
-    return sign_in(client, inbox)
 
 
 @schema.parametrize()
@@ -50,7 +47,7 @@ def session(client, inbox):
     deadline=None,
     suppress_health_check=list(hypothesis.HealthCheck),
 )
-def test_response_conforms_to_schema(case, client, session):
-    response = case.call(app=client.application, headers=build_headers(session))
+def test_response_conforms_to_schema(case, client, device):
+    response = case.call(app=client.application, headers=build_headers(device.session))
 
     case.validate_response(response, checks=CHECKS)

@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import text
 
 from tests.api import (
@@ -9,6 +10,7 @@ from tests.api import (
     sign_in,
     verify_code,
 )
+from tests.device import DATA, Device
 
 SERVICE_UNAVAILABLE = (503, "service_unavailable")
 
@@ -109,3 +111,25 @@ def test_api_reconnects_after_database_closes_connections(client, inbox, databas
     )
 
     assert get_account(client, session).status_code == 200
+
+
+def test_backup_completes_without_redis(create_client, device, unreachable_port):
+    failing_client = create_client(redis_url=build_redis_url(unreachable_port))
+
+    backup_path = Device(failing_client, device.session).create_backup()
+
+    assert device.list_backup_paths() == [backup_path]
+
+
+@pytest.mark.parametrize(
+    ("method", "path_suffix"),
+    [("PUT", "/data"), ("GET", "/data"), ("GET", "/missing"), ("POST", "/complete")],
+)
+def test_request_returns_503_without_storage_directory(
+    device, storage_directory, method, path_suffix
+):
+    storage_directory.rmdir()
+
+    response = device.send_request(method, device.start_backup() + path_suffix, data=DATA)
+
+    assert get_error(response) == (503, "storage_unavailable")

@@ -4,12 +4,26 @@ from typing import cast
 from uuid import UUID
 
 from apiflask import HTTPTokenAuth
+from flask import request
 
 from pinfolio.auth.models import AccountSession
 from pinfolio.auth.service import find_session
 
-token_auth = HTTPTokenAuth(description="The token that POST /auth/verify returns.")
+SECURITY_SCHEME_NAME = "BearerAuth"
+
+token_auth = HTTPTokenAuth(
+    security_scheme_name=SECURITY_SCHEME_NAME,
+    description="The token that POST /auth/verify returns.",
+)
 token_auth.verify_token(find_session)
+
+
+def get_bearer_token() -> str:
+    """Return the unverified token of the request, or an empty string."""
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer":
+        return ""
+    return authorization.token or ""
 
 
 def get_current_session() -> AccountSession:

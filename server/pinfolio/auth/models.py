@@ -41,3 +41,6 @@ class AccountSession(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+IS_SESSION_ACTIVE = AccountSession.expires_at > func.now()

@@ -16,6 +16,7 @@ from pinfolio.auth.mailer import MailDeliveryError, get_mailer
 from pinfolio.auth.models import (
     CODE_LENGTH,
     CODE_LIFETIME,
+    IS_SESSION_ACTIVE,
     SESSION_LIFETIME,
     Account,
     AccountSession,
@@ -64,17 +65,26 @@ def verify_sign_in_code(normalized_email: str, code: str) -> SessionResponse:
         email_limits.record_failed_attempt(email_hash)
         raise ApiError(400, ErrorCode.INVALID_CODE, "code is incorrect, expired or already used")
 
-    session = _create_session(get_or_create_account_id(email_hash))
+    session = create_session(get_or_create_account_id(email_hash))
     # Before the commit, so that a Redis failure leaves the code usable.
     email_limits.clear_limits(email_hash)
     db.session.commit()
     return session
 
 
+def create_session(account_id: UUID) -> SessionResponse:
+    token = secrets.token_urlsafe(TOKEN_BYTES)
+    expires_at = datetime.now(UTC).replace(microsecond=0) + SESSION_LIFETIME
+    db.session.add(
+        AccountSession(token_hash=hash_token(token), account_id=account_id, expires_at=expires_at)
+    )
+    return SessionResponse(token=token, user_id=account_id, expires_at=expires_at)
+
+
 def find_session(token: str) -> AccountSession | None:
     return db.session.scalar(
         select(AccountSession).where(
-            AccountSession.token_hash == hash_token(token), AccountSession.expires_at > func.now()
+            AccountSession.token_hash == hash_token(token), IS_SESSION_ACTIVE
         )
     )
 
@@ -132,12 +142,3 @@ def _consume_code(email_hash: str, code: str) -> bool:
         .returning(SignInCode.email_hash)
     )
     return deleted_email_hash is not None
-
-
-def _create_session(account_id: UUID) -> SessionResponse:
-    token = secrets.token_urlsafe(TOKEN_BYTES)
-    expires_at = datetime.now(UTC).replace(microsecond=0) + SESSION_LIFETIME
-    db.session.add(
-        AccountSession(token_hash=hash_token(token), account_id=account_id, expires_at=expires_at)
-    )
-    return SessionResponse(token=token, user_id=account_id, expires_at=expires_at)

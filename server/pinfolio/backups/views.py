@@ -5,8 +5,14 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema, FileSchema
 from flask import Response
 
-from pinfolio.auth.authentication import get_current_account_id, get_current_session, token_auth
+from pinfolio.auth.authentication import (
+    SECURITY_SCHEME_NAME,
+    get_current_account_id,
+    get_current_session,
+    token_auth,
+)
 from pinfolio.backups import service, transfers
+from pinfolio.backups.file_access import authorize_file
 from pinfolio.backups.limits import MAX_MANIFEST_BYTES
 from pinfolio.backups.schemas import Backup, BackupList, BackupManifest, MissingFiles
 from pinfolio.body_limits import set_body_limit
@@ -85,48 +91,52 @@ def complete_backup(backup_id: UUID) -> Backup:
 
 
 @blueprint.put("/<uuid:backup_id>/data")
-@blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(
     operation_id="uploadBackupData",
+    security=SECURITY_SCHEME_NAME,
     responses=describe_errors(400, 401, 404, 503),
     extensions=BINARY_REQUEST_BODY,
 )
 def upload_data(backup_id: UUID) -> str:
     """Upload data.json."""
-    backup = service.get_backup(get_current_account_id(), backup_id)
-    transfers.receive_file(backup.account_id, backup.id, backup.data_sha256)
+    transfers.receive_file(authorize_file(backup_id, image_id=None))
     return ""
 
 
 @blueprint.get("/<uuid:backup_id>/data")
-@blueprint.auth_required(token_auth)
 @blueprint.output(FileSchema(), content_type=BINARY_MEDIA_TYPE)
-@blueprint.doc(operation_id="downloadBackupData", responses=describe_errors(401, 404, 503))
+@blueprint.doc(
+    operation_id="downloadBackupData",
+    security=SECURITY_SCHEME_NAME,
+    responses=describe_errors(401, 404, 503),
+)
 def download_data(backup_id: UUID) -> Response:
     """Download data.json."""
-    backup = service.get_backup(get_current_account_id(), backup_id)
-    return transfers.send_file(backup.account_id, backup.id, backup.data_sha256)
+    return transfers.send_file(authorize_file(backup_id, image_id=None))
 
 
 @blueprint.put("/<uuid:backup_id>/images/<sha256:image_id>")
-@blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(
     operation_id="uploadBackupImage",
+    security=SECURITY_SCHEME_NAME,
     responses=describe_errors(400, 401, 404, 503),
     extensions=BINARY_REQUEST_BODY,
 )
 def upload_image(backup_id: UUID, image_id: str) -> str:
     """Upload the image whose SHA-256 is imageId."""
-    transfers.receive_file(get_current_account_id(), backup_id, image_id)
+    transfers.receive_file(authorize_file(backup_id, image_id))
     return ""
 
 
 @blueprint.get("/<uuid:backup_id>/images/<sha256:image_id>")
-@blueprint.auth_required(token_auth)
 @blueprint.output(FileSchema(), content_type=BINARY_MEDIA_TYPE)
-@blueprint.doc(operation_id="downloadBackupImage", responses=describe_errors(401, 404, 503))
+@blueprint.doc(
+    operation_id="downloadBackupImage",
+    security=SECURITY_SCHEME_NAME,
+    responses=describe_errors(401, 404, 503),
+)
 def download_image(backup_id: UUID, image_id: str) -> Response:
     """Download the image whose SHA-256 is imageId."""
-    return transfers.send_file(get_current_account_id(), backup_id, image_id)
+    return transfers.send_file(authorize_file(backup_id, image_id))

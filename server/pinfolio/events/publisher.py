@@ -7,10 +7,10 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from socketio import RedisManager
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
-from pinfolio.auth.models import AccountSession
+from pinfolio.auth.models import IS_SESSION_ACTIVE, AccountSession
 from pinfolio.database import db
 from pinfolio.rate_limits import REDIS_TIMEOUT_OPTIONS
 from pinfolio.settings import Settings
@@ -46,7 +46,7 @@ def get_room_name(session_id: UUID) -> str:
 def emit_to_account(event: Event, account_id: UUID) -> None:
     # There is no room per account: a socket would stay in it after its session ended.
     query = select(AccountSession.id).where(
-        AccountSession.account_id == account_id, AccountSession.expires_at > func.now()
+        AccountSession.account_id == account_id, IS_SESSION_ACTIVE
     )
     try:
         with db.engine.connect() as connection:

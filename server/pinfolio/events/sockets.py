@@ -1,8 +1,10 @@
 """The Socket.IO endpoint. A client authenticates when it connects, and only receives."""
 
+from typing import Any
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room
-from pydantic import ValidationError
+from pydantic import Field, ValidationError
 from socketio import RedisManager, exceptions
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -14,30 +16,31 @@ from pinfolio.rate_limits import REDIS_TIMEOUT_SECONDS
 from pinfolio.schemas import Schema
 from pinfolio.settings import Settings
 
+ENGINE_OPTIONS: dict[str, Any] = {
+    "async_mode": "gevent",
+    # Long polling would need sticky sessions.
+    "transports": ["websocket"],
+    # Disables the Origin check, which protects cookies; the credential here is a token.
+    # React Native derives Origin from the URL, which need not match Host behind a proxy.
+    "cors_allowed_origins": [],
+    "max_http_buffer_size": MAX_BODY_BYTES,
+}
+
 
 class SocketCredentials(Schema):
-    token: str
+    token: str = Field(pattern=r"^[A-Za-z0-9_-]+$")
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
-    socket_server = SocketIO(
-        app,
-        async_mode="gevent",
-        # Long polling would need sticky sessions.
-        transports=["websocket"],
-        # Disables the Origin check, which protects cookies; the credential here is a token.
-        # React Native derives Origin from the URL, which need not match Host behind a proxy.
-        cors_allowed_origins=[],
-        max_http_buffer_size=MAX_BODY_BYTES,
-        client_manager=RedisManager(
-            settings.redis_url,
-            channel=get_channel_name(settings),
-            redis_options={
-                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-                "socket_keepalive": True,
-            },
-        ),
+    client_manager = RedisManager(
+        settings.redis_url,
+        channel=get_channel_name(settings),
+        redis_options={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
+        },
     )
+    socket_server = SocketIO(app, client_manager=client_manager, **ENGINE_OPTIONS)
     socket_server.on_event("connect", _authenticate_socket)
 
 

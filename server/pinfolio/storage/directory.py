@@ -8,6 +8,8 @@ from pathlib import Path
 from typing import IO
 from uuid import UUID, uuid4
 
+import gevent
+
 from pinfolio.storage.interface import StorageError
 
 OWNER_ONLY_MODE = 0o700
@@ -19,17 +21,15 @@ class DirectoryStorage:
         self._partial_directory = root_directory / "partial"
 
     def write_file(self, account_id: UUID, name: str, chunks: Iterable[bytes]) -> None:
-        account_directory = self._get_account_directory(account_id)
+        final_path = self._get_account_directory(account_id) / name
         partial_path = self._partial_directory / uuid4().hex
         with self._access_root_directory():
             self._partial_directory.mkdir(OWNER_ONLY_MODE, exist_ok=True)
             try:
                 with partial_path.open("wb") as file:
                     file.writelines(chunks)
-                _sync_to_disk(partial_path)
-                account_directory.mkdir(OWNER_ONLY_MODE, exist_ok=True)
-                partial_path.replace(account_directory / name)
-                _sync_to_disk(account_directory)
+                # In the worker's own thread, fsync would block all of its other requests.
+                gevent.get_hub().threadpool.apply(_commit_file, (partial_path, final_path))
             finally:
                 partial_path.unlink(missing_ok=True)
 
@@ -76,6 +76,13 @@ def _list_directory(directory: Path) -> list[Path]:
         return list(directory.iterdir())
     except FileNotFoundError:
         return []
+
+
+def _commit_file(partial_path: Path, final_path: Path) -> None:
+    _sync_to_disk(partial_path)
+    final_path.parent.mkdir(OWNER_ONLY_MODE, exist_ok=True)
+    partial_path.replace(final_path)
+    _sync_to_disk(final_path.parent)
 
 
 def _sync_to_disk(path: Path) -> None:

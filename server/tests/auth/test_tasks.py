@@ -1,7 +1,4 @@
-import sys
-
-from dev.processes import retry_until_timeout, run_process
-from dev.production_server import build_environment
+from dev.production_server import build_environment, run_celery_worker
 from pinfolio.auth.models import AccountSession, SignInCode
 from pinfolio.auth.tasks import delete_expired_credentials
 from tests.api import (
@@ -9,15 +6,12 @@ from tests.api import (
     count_rows,
     get_account,
     obtain_code,
+    send_scheduled_task,
     shorten_expiry,
     sign_in,
     verify_code,
+    wait_for_row_count,
 )
-
-
-@retry_until_timeout
-def wait_for_row_count(database, model, expected_count):
-    assert count_rows(database, model) == expected_count
 
 
 def test_cleanup_deletes_only_expired_codes(client, inbox, database):
@@ -45,12 +39,8 @@ def test_cleanup_deletes_only_expired_sessions(client, inbox, database):
 def test_celery_worker_runs_scheduled_cleanup(client, inbox, database, settings):
     obtain_code(client, inbox)
     shorten_expiry(database, SignInCode, minutes=11)
-    celery_app = client.application.extensions["celery"]
-    command = [sys.executable, "-m", "celery", "--app=pinfolio.wsgi:celery_app", "worker"]
 
-    celery_app.send_task(celery_app.conf.beat_schedule["delete-expired-credentials"]["task"])
+    send_scheduled_task(client, "delete-expired-credentials")
 
-    with run_process(
-        [*command, "--concurrency=1", "--without-mingle"], build_environment(settings)
-    ):
+    with run_celery_worker(build_environment(settings)):
         wait_for_row_count(database, SignInCode, 0)

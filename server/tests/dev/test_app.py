@@ -2,8 +2,10 @@ import polyline
 import pytest
 
 from dev.app import create_development_app
+from dev.logins import reset_test_logins
 from pinfolio.database import db
 from tests.api import EMAIL, get_error, get_route, request_code, verify_code
+from tests.device import Device
 
 
 @pytest.fixture
@@ -35,6 +37,18 @@ def test_mailer_prints_code(dev_client, capsys):
 
     code = get_inbox(dev_client).json["code"]
     assert capsys.readouterr().out == f"Sign-in code for user@example.org: {code}\n"
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_status"), [("free@example.org", "none"), ("plus@example.org", "active")]
+)
+def test_test_login_has_its_entitlement(dev_client, email, expected_status):
+    reset_test_logins(dev_client.application)
+    request_code(dev_client, email)
+
+    session = verify_code(dev_client, get_inbox(dev_client, email).json["code"], email).json
+
+    assert Device(dev_client, session).get_entitlement()["status"] == expected_status
 
 
 def test_route_is_straight_line_without_routing_url(dev_client):

@@ -1,3 +1,5 @@
+"""The fixtures that tests/ and integration_tests/ share."""
+
 import socket
 from contextlib import ExitStack
 
@@ -8,6 +10,7 @@ from sqlalchemy import create_engine, delete
 
 from dev.databases import create_temporary_database
 from dev.processes import find_free_port
+from dev.production_server import build_environment, run_production_server
 from dev.purchases import FakePurchaseVerifier
 from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
@@ -15,6 +18,10 @@ from pinfolio.app import create_app
 from pinfolio.auth.mailer import SmtpMailer
 from pinfolio.database import Base, db, parse_database_url
 from pinfolio.settings import Settings
+from pinfolio.storage.service import create_storage
+from tests.api import OTHER_EMAIL, sign_in
+from tests.device import Device
+from tests.http_client import HttpClient
 from tests.inbox import Inbox
 
 
@@ -77,22 +84,32 @@ def storage_url(storage_directory):
 
 
 @pytest.fixture
-def settings(database, database_url, start_smtp_server, storage_url):
-    with create_temporary_key_prefix() as key_prefix:
-        yield Settings(
-            database_url=database_url,
-            redis_url=DevelopmentSettings().redis_url,
-            redis_key_prefix=key_prefix,
-            routing_url=None,
-            storage_url=storage_url,
-            secret_key="s" * 32,
-            email_hash_key="e" * 32,
-            trusted_proxy_count=0,
-            mail_server="127.0.0.1",
-            mail_port=start_smtp_server(),
-            mail_use_tls=False,
-            mail_default_sender="Pinfolio <sign-in@example.org>",
-        )
+def storage(storage_url):
+    return create_storage(storage_url)
+
+
+@pytest.fixture
+def key_prefix():
+    with create_temporary_key_prefix() as prefix:
+        yield prefix
+
+
+@pytest.fixture
+def settings(database, database_url, key_prefix, start_smtp_server, storage_url):
+    return Settings(
+        database_url=database_url,
+        redis_url=DevelopmentSettings().redis_url,
+        redis_key_prefix=key_prefix,
+        routing_url=None,
+        storage_url=storage_url,
+        secret_key="s" * 32,
+        email_hash_key="e" * 32,
+        trusted_proxy_count=0,
+        mail_server="127.0.0.1",
+        mail_port=start_smtp_server(),
+        mail_use_tls=False,
+        mail_default_sender="Pinfolio <sign-in@example.org>",
+    )
 
 
 @pytest.fixture
@@ -138,6 +155,45 @@ def create_client(settings, exit_stack):
 @pytest.fixture
 def client(create_client):
     return create_client(purchase_verifier=FakePurchaseVerifier())
+
+
+@pytest.fixture
+def free_device(client, inbox):
+    return Device(client, sign_in(client, inbox))
+
+
+@pytest.fixture
+def device(free_device):
+    """A device whose account has an active entitlement."""
+    assert free_device.submit_purchase().status_code == 200
+    return free_device
+
+
+@pytest.fixture
+def second_device(client, inbox):
+    """Another session of the same account."""
+    return Device(client, sign_in(client, inbox))
+
+
+@pytest.fixture
+def other_account_device(client, inbox):
+    return Device(client, sign_in(client, inbox, OTHER_EMAIL))
+
+
+@pytest.fixture
+def log_path(tmp_path):
+    return tmp_path / "gunicorn.log"
+
+
+@pytest.fixture
+def start_gunicorn(settings, log_path, exit_stack):
+    """Return a function that starts a production server with other settings, and its client."""
+
+    def start_server(**overrides):
+        environment = build_environment(settings.model_copy(update=overrides))
+        return HttpClient(exit_stack.enter_context(run_production_server(environment, log_path)))
+
+    return start_server
 
 
 @pytest.fixture
