@@ -160,3 +160,27 @@ test('no tags', async ({app, page, captureScreenshot}) => {
   await getButton(page, 'Tags').click();
   await captureScreenshot('tags-empty');
 });
+
+test('pasted marker and its draft', async ({app, page, captureScreenshot}) => {
+  await app.open({settings: {hasMapsKey: false, location: 'timeout'}});
+  await getButton(page, 'Create a map').click();
+  await getField(page, 'Name').fill('Cafés');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add at my location').click();
+  await captureScreenshot('paste-no-location');
+
+  await page.getByRole('searchbox').fill(PLACE_LINK);
+  await captureScreenshot('paste-no-key');
+
+  await getButton(page, /^Add a marker at/).click();
+  await getField(page, 'Note').fill('Try the churros.');
+  await app.updateSettings({location: 'granted'});
+  await app.runInBackground(1000);
+  await app.restart();
+  await expect(page.getByText('Your unsaved changes')).toBeVisible();
+  await captureScreenshot('marker-editor-recovered');
+
+  await getButton(page, 'Save marker').click();
+  await getButton(page, 'Café Sol').click();
+  await captureScreenshot('marker-detail-distance');
+});

@@ -55,6 +55,19 @@ describe('at the current location', () => {
     },
   );
 
+  it('suggests pasting when there is neither a location nor a Maps key', async () => {
+    const services = createFakeServices();
+    services.configuration.hasMapsKey = false;
+    services.location.result = {status: 'timeout'};
+    await openMapView([], services);
+
+    await pressButton('Add at my location');
+
+    expect(
+      await screen.findByText(/^Couldn’t get your location. Paste/),
+    ).toBeOnTheScreen();
+  });
+
   it('omits the accuracy after the position is adjusted', async () => {
     await openMapView([]);
     await pressButton('Add at my location');

@@ -12,6 +12,8 @@ import type {CoordinateInput} from '@/models/coordinateInput';
 import {COORDINATE_INPUT_MESSAGES} from '@/models/coordinateInputMessages';
 import {FLOATING_SHADOW} from '@/theme/shadows';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface CoordinateInputResultProps {
   input: CoordinateInput;
   isFloating: boolean;
@@ -38,11 +40,11 @@ export function CoordinateInputResult({
     );
   }
 
-  const label = `Add a marker at ${formatCoordinate(input.coordinate)}`;
+  const positionText = formatCoordinate(input.coordinate);
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={`Add a marker at ${positionText}`}
       accessibilityHint={input.title ?? undefined}
       onPress={() => onAddMarker(input.coordinate, input.title)}
       style={isFloating && FLOATING_SHADOW}
@@ -53,7 +55,7 @@ export function CoordinateInputResult({
       <Icon glyph={MapPinPlus} color="accent" />
       <View className="flex-1">
         <AppText variant="button" color="accent">
-          {label}
+          Add a marker at {positionText.replace(' ', NO_BREAK_SPACE)}
         </AppText>
         {input.title !== null && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>

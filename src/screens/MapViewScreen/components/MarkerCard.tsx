@@ -11,6 +11,7 @@ import {FLOATING_SHADOW} from '@/theme/shadows';
 import {getMarkerSubtitle} from '../markerSubtitle';
 
 const VISIBLE_TAG_COUNT = 2;
+const MIN_WIDTH_FOR_LARGE_IMAGE = 320;
 
 interface MarkerCardProps {
   marker: Marker;
@@ -65,7 +66,11 @@ export function MarkerCard({marker, distanceText, width}: MarkerCardProps) {
           <Thumbnail
             isCompact
             relativePath={marker.coverImagePath}
-            className="h-[88px] w-[88px]"
+            className={
+              width < MIN_WIDTH_FOR_LARGE_IMAGE
+                ? 'h-14 w-14'
+                : 'h-[88px] w-[88px]'
+            }
           />
         )}
       </Pressable>

@@ -10,6 +10,7 @@ export type MapNotice =
   | 'noMapsKey'
   | 'offline'
   | 'distanceSortUnavailable'
+  | 'locationUnavailableWithoutMap'
   | LocationFailure;
 
 interface MapNoticeState {
@@ -28,6 +29,13 @@ export function useMapNotice(
   const isOnline = useIsOnline();
   const [isLimitDismissed, setIsLimitDismissed] = useState(false);
 
+  function getRequestFailureNotice(): MapNotice | null {
+    if (location.latestPurpose === 'sortList') {
+      return 'distanceSortUnavailable';
+    }
+    return hasMapsKey ? location.failure : 'locationUnavailableWithoutMap';
+  }
+
   // In order of priority. The answer to a button press is never hidden by a standing notice.
   const candidates: {
     notice: MapNotice | null;
@@ -35,10 +43,7 @@ export function useMapNotice(
     dismiss?: () => void;
   }[] = [
     {
-      notice:
-        location.latestPurpose === 'sortList'
-          ? 'distanceSortUnavailable'
-          : location.failure,
+      notice: getRequestFailureNotice(),
       applies: location.latestPurpose !== null && location.failure !== null,
       dismiss: location.dismissFailure,
     },

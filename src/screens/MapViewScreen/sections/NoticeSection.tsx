@@ -37,6 +37,12 @@ const BANNERS = {
     glyph: LocateOff,
     message: 'Sorting by distance needs your location. Check that it’s on.',
   },
+  locationUnavailableWithoutMap: {
+    tone: 'warning',
+    glyph: LocateOff,
+    message:
+      'Couldn’t get your location. Paste coordinates or a map link into the search field instead.',
+  },
   timeout: {
     tone: 'warning',
     glyph: LocateOff,
@@ -65,6 +71,7 @@ export function NoticeSection({
   };
   const actions: Partial<Record<MapNotice, LabeledAction>> = {
     denied: settingsAction,
+    locationUnavailableWithoutMap: settingsAction,
     distanceSortUnavailable: settingsAction,
     offline: isListMode ? undefined : {label: 'Show list', onPress: onShowList},
   };

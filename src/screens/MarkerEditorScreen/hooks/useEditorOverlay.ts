@@ -1,8 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
-
-import type {RouteProps} from '@/routes/routes';
 
 export type OverlayName =
   | 'position'
@@ -20,13 +17,7 @@ interface EditorOverlayState {
 }
 
 export function useEditorOverlay(): EditorOverlayState {
-  const navigation = useNavigation<RouteProps<'MarkerEditor'>['navigation']>();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
-
-  // The iOS back swipe would close the whole editor from under the overlay.
-  useEffect(() => {
-    navigation.setOptions({gestureEnabled: overlayName === null});
-  }, [navigation, overlayName]);
 
   function openOverlay(name: OverlayName) {
     Keyboard.dismiss();
