@@ -49,6 +49,7 @@ test('preview, progress and result', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('import-ready');
   await getButton(page, '2 skipped').click();
   await captureScreenshot('import-skipped');
+  await getButton(page, '2 skipped').click();
   await getButton(page, '1 adjusted').click();
   await captureScreenshot('import-adjusted');
 
