@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {unzipSync} from 'fflate';
+import {strFromU8, unzipSync} from 'fflate';
 
 import {AppDriver} from './support/AppDriver';
 import {createUniqueEmail, signIn, subscribe} from './support/account';
@@ -11,6 +11,10 @@ function readArchiveFiles(content: Buffer) {
   return unzipSync(new Uint8Array(content), {
     filter: ({name}) => !name.endsWith('/'),
   });
+}
+
+function readDataText(content: Buffer) {
+  return strFromU8(readArchiveFiles(content)['data.json']!);
 }
 
 async function exportBackupFile(app: AppDriver, page: Page) {
@@ -64,4 +68,16 @@ test('signing in on a second phone brings the plan and the maps', async ({
     readArchiveFiles(await exportBackupFile(secondApp, secondPage)),
   ).toEqual(readArchiveFiles(FIXTURE_BACKUP));
   await secondContext.close();
+});
+
+test('the sample data imports from its own export', async ({app, page}) => {
+  await app.open({data: 'everyday'});
+  await getButton(page, 'Settings').click();
+  const firstExport = await exportBackupFile(app, page);
+
+  await importBackupFile(app, page, firstExport);
+
+  expect(readDataText(await exportBackupFile(app, page))).toBe(
+    readDataText(firstExport),
+  );
 });

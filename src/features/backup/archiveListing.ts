@@ -9,8 +9,8 @@ import {
 } from './backupFormat';
 import {InvalidBackupError} from './errors';
 
-/** An absolute path, a drive letter or a `..` segment, with either separator. */
-const UNSAFE_PATH = /^([a-z]:)?[/\\]|(^|[/\\])\.\.([/\\]|$)/i;
+/** An absolute path, a drive letter or a `..` segment. */
+const UNSAFE_PATH = /^([a-z]:)?\/|(^|\/)\.\.(\/|$)/i;
 
 export interface BackupEntries {
   /** Empty, or the wrapping directories with a trailing slash. */

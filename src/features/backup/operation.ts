@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import {saveBackupRow} from '@/database/backupRepository';
 import type {Notebook} from '@/features/notebook/notebook';
 import type {BackupRecord} from '@/models/backup';
+import type {FileService} from '@/services/FileService';
 
 const MAX_CONCURRENT_IMAGES = 4;
 

@@ -91,6 +91,32 @@ it.each([
   );
 });
 
+it('restores the same data from an archive with backslash separators', async () => {
+  const device = await openTestDevice();
+  const entries = Object.fromEntries(
+    Object.entries(readArchiveFiles()).map(([path, content]) => [
+      `backup/${path}`.replaceAll('/', '\\'),
+      content,
+    ]),
+  );
+  const {extractEntries} = device.zip;
+  // As on iOS, the selection ignores the separator and the written name keeps it.
+  device.zip.extractEntries = (archivePath, outputDirectory, [entryPath]) =>
+    extractEntries(
+      archivePath,
+      outputDirectory,
+      Object.keys(entries).filter(path =>
+        path.replaceAll('\\', '/').startsWith(entryPath),
+      ),
+    );
+
+  await restoreArchive(device, zipSync(entries));
+
+  expect(await readState(device)).toEqual(
+    await readState(await openFixtureDevice()),
+  );
+});
+
 it('gives a marker the default for an unknown icon and color', async () => {
   const device = await openTestDevice();
 

@@ -1,7 +1,6 @@
 import {runInStagingDirectory} from '@/features/export/stagingDirectory';
 import {getParentDirectory} from '@/features/images/imageFiles';
 import type {BackupSummary} from '@/models/backup';
-import {StorageFullError, translateStorageError} from '@/models/errors';
 
 import {findBackupEntries} from './archiveListing';
 import {
@@ -10,7 +9,7 @@ import {
   sumSizeBytes,
 } from './backupFormat';
 import type {BackupFileDependencies} from './createBackupFile';
-import {InvalidBackupError} from './errors';
+import {openArchive} from './openArchive';
 import {readBackupData} from './readBackupData';
 import {
   type RestoreControls,
@@ -26,22 +25,18 @@ export async function restoreBackupFile(
   archivePath: string,
   controls: RestoreControls,
 ): Promise<BackupSummary> {
-  const {notebook, files, zip} = dependencies;
+  const {notebook, files} = dependencies;
   controls.onProgress({step: 'reading'});
+  const archive = await openArchive(dependencies, archivePath, controls.signal);
   const {rootPrefix, dataEntry, imageEntries} = findBackupEntries(
-    await zip.listEntries(archivePath).catch(throwArchiveError),
+    archive.entries,
   );
   await notebook.imageStore.assertFreeSpace(
     dataEntry.sizeBytes + sumSizeBytes(imageEntries),
   );
 
   return runInStagingDirectory(files, async directory => {
-    const extractEntry = (entryPath: string) =>
-      zip
-        .extractEntries(archivePath, directory, [entryPath], controls.signal)
-        .catch(throwArchiveError);
-
-    await extractEntry(dataEntry.path);
+    await archive.extractEntry(dataEntry.path, directory);
     const dataPath = `${directory}/${dataEntry.path}`;
     const data = await readBackupData(files, dataPath);
     const entryPaths = new Set(imageEntries.map(entry => entry.path));
@@ -53,7 +48,7 @@ export async function restoreBackupFile(
     await controls.confirmRestore(summary);
 
     controls.onProgress({step: 'extracting'});
-    await extractEntry(rootPrefix + IMAGE_DIRECTORY_NAME);
+    await archive.extractEntry(rootPrefix + IMAGE_DIRECTORY_NAME, directory);
     return restoreBackup(
       dependencies,
       {
@@ -64,11 +59,4 @@ export async function restoreBackupFile(
       controls,
     );
   });
-}
-
-function throwArchiveError(error: unknown): never {
-  const cause = translateStorageError(error);
-  throw cause instanceof StorageFullError
-    ? cause
-    : new InvalidBackupError({kind: 'unreadableArchive'}, {cause});
 }

@@ -52,7 +52,7 @@ it.each([
     buildArchive({'/a.jpg': 'a'}),
   ],
   [
-    'This file contains an unsafe path, “..\\a.jpg”.',
+    'This file contains an unsafe path, “../a.jpg”.',
     buildArchive({'..\\a.jpg': 'a'}),
   ],
   [
