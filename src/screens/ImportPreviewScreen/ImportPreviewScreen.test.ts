@@ -235,6 +235,21 @@ describe('the import', () => {
     ).toBeOnTheScreen();
   });
 
+  it('goes from Settings to the map list when it made several maps', async () => {
+    const {services} = await renderApp();
+    services.documents.queueDocument({
+      fileName: 'trips.csv',
+      content:
+        'map,title,lat,lon\nPorto,Bridge,41.1,-8.6\nFaro,Beach,37.1,-7.9',
+    });
+    await pressButton('Settings');
+    await pressButton('Import markers');
+
+    await pressButton('Import');
+
+    expect(await screen.findByText('2 of 100 maps')).toBeOnTheScreen();
+  });
+
   it('adds nothing after Cancel', async () => {
     const services = await openPreview(buildKmz(buildFakeImage('bridge')));
     const unblockResizer = blockImageResizer(services);
@@ -293,6 +308,16 @@ describe('Open with Pinfolio', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
       'Half typed',
     );
+  });
+
+  it('keeps the file that launched a locked app', async () => {
+    const services = await createLockedServices();
+    services.documents.receiveDocument(PORTO_DOCUMENT);
+    await renderApp(services);
+
+    await enterPasscode('1234');
+
+    expect(await screen.findByText('2 markers ready')).toBeOnTheScreen();
   });
 
   it('reports a file that cannot be opened', async () => {
