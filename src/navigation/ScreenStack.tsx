@@ -44,12 +44,7 @@ export function ScreenStack() {
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
         }}>
         <Stack.Screen name="MarkerEditor" component={MarkerEditorScreen} />
-        <Stack.Screen
-          name="ImportPreview"
-          component={ImportPreviewScreen}
-          // A swipe would delete the file during a running import.
-          options={{gestureEnabled: false}}
-        />
+        <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="PasscodeSetup" component={PasscodeSetupScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
