@@ -42,6 +42,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
   const {notice, dismissNotice, restoreLimitNotice} = useMapNotice(
     isFull,
     location,
+    filter.coordinateInput,
   );
   const {addAtPressedPosition, addAtEnteredPosition, addAtCurrentLocation} =
     useAddMarker({

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {useIsOnline} from '@/hooks/useIsOnline';
+import type {CoordinateInput} from '@/models/coordinateInput';
 import {useServices} from '@/services/ServicesContext';
 
 import type {LocationFailure, MapLocation} from './useMapLocation';
@@ -24,6 +25,7 @@ interface MapNoticeState {
 export function useMapNotice(
   isFull: boolean,
   location: MapLocation,
+  coordinateInput: CoordinateInput,
 ): MapNoticeState {
   const {hasMapsKey} = useServices().configuration;
   const isOnline = useIsOnline();
@@ -56,8 +58,11 @@ export function useMapNotice(
     {notice: 'offline', applies: !isOnline},
     {notice: location.failure, applies: true, dismiss: location.dismissFailure},
   ];
+  // The result of a pasted position takes the banner's slot. Only the limit affects it.
+  const isSlotFree = coordinateInput.kind === 'notPosition';
   const shown = candidates.find(
-    ({notice, applies}) => notice !== null && applies,
+    ({notice, applies}) =>
+      notice !== null && applies && (isSlotFree || notice === 'limit'),
   );
 
   function restoreLimitNotice() {

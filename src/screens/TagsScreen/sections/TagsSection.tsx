@@ -69,7 +69,7 @@ export function TagsSection({onSelect}: TagsSectionProps) {
               color="textSecondary"
               className="px-5 pb-1 pt-3">
               {formatCount(matchingTags.length, 'tag')} · Tap one to rename or
-              merge it in every map
+              merge it
             </AppText>
           }
           contentContainerStyle={{paddingBottom: insets.bottom + 16}}
