@@ -89,6 +89,8 @@ function checkBytecode(platform: Platform, bundlePath: string): void {
     '-O',
     '-w',
     '-emit-binary',
+    // As in both release builds, debug information goes to the source map.
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
