@@ -1,6 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
-
 import {hasErrorCode} from '@/api/errors';
 import {ProgressDialog} from '@/components/ProgressDialog';
 import type {BackupProgress} from '@/features/backup/operation';
@@ -28,7 +25,6 @@ export function OperationDialog({
   runOperation,
   onClose,
 }: OperationDialogProps) {
-  const navigation = useNavigation();
   const {state, retryOperation} = useOperation(async controls => {
     await runOperation(controls);
     // After a cancel, onClose would close whichever overlay is open by then.
@@ -36,12 +32,6 @@ export function OperationDialog({
       onClose();
     }
   });
-
-  // The iOS back swipe would unmount this dialog and cancel the operation unnoticed.
-  useEffect(() => {
-    navigation.setOptions({gestureEnabled: false});
-    return () => navigation.setOptions({gestureEnabled: true});
-  }, [navigation, state.status]);
 
   if (state.status === 'prompting') {
     return state.prompt;
