@@ -130,6 +130,38 @@ test('column chooser', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('import-csv-ready');
 });
 
+test('encoding', async ({app, page, captureScreenshot}) => {
+  await app.open();
+  await app.receiveDocument({
+    fileName: 'Polska.csv',
+    content: Buffer.from(
+      'name;lat;lon\nWarszawa;52,23;21,01\n\xa3\xf3d\x9f;51,76;19,46\nGda\xf1sk;54,35;18,65\nWroc\xb3aw;51,11;17,03',
+      'latin1',
+    ),
+  });
+  await expect(getButton(page, 'Letters look wrong?')).toBeVisible();
+  await captureScreenshot('import-wrong-encoding');
+  await getButton(page, 'Letters look wrong?').click();
+  await captureScreenshot('import-encodings');
+  await page.getByRole('checkbox', {name: 'Central European'}).click();
+  await expect(page.getByText('Łódź · Gdańsk · Wrocław')).toBeVisible();
+  await captureScreenshot('import-encoding-chosen');
+
+  await app.receiveDocument({
+    fileName: 'Porto.csv',
+    content: Buffer.from(
+      `\ufeffname,lat,lon${'\nCafé da Sé,41.14,-8.61'.repeat(1200)}`,
+      'utf16le',
+    ),
+  });
+  await expect(getButton(page, 'Split into 12 maps')).toBeVisible();
+  await captureScreenshot('import-csv-over-limit');
+  await getButton(page, 'Letters look wrong?').click();
+  await page.getByRole('checkbox', {name: 'Greek'}).click();
+  await expect(getButton(page, 'Use Automatic')).toBeVisible();
+  await captureScreenshot('import-encoding-refused');
+});
+
 test('refused files', async ({app, page, captureScreenshot}) => {
   await app.open();
   const cases = [

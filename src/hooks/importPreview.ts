@@ -2,7 +2,7 @@ import {type UseQueryResult, useQuery} from '@tanstack/react-query';
 
 import {listDestinationMaps} from '@/database/destinationRepository';
 import type {ImportSource} from '@/features/import/importSource';
-import type {ColumnChoice} from '@/features/import/parsing';
+import type {ParseOptions} from '@/features/import/parsing';
 import {readImportSource} from '@/features/import/readImportSource';
 import type {DestinationMap} from '@/models/destinationMap';
 import {useServices} from '@/services/ServicesContext';
@@ -12,12 +12,12 @@ import {queryKeys} from './queryKeys';
 
 export function useImportSource(
   documentPath: string,
-  columnChoice?: ColumnChoice,
+  options: ParseOptions,
 ): UseQueryResult<ImportSource> {
   const services = useServices();
   return useQuery({
-    queryKey: [...queryKeys.importFile(documentPath), columnChoice],
-    queryFn: () => readImportSource(services, documentPath, columnChoice),
+    queryKey: [...queryKeys.importFile(documentPath), options],
+    queryFn: () => readImportSource(services, documentPath, options),
     staleTime: Infinity,
     // The result can take tens of megabytes.
     gcTime: 0,

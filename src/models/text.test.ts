@@ -2,8 +2,10 @@ import * as fc from 'fast-check';
 
 import {
   countCodePoints,
+  decodePercentEncoding,
   normalizeMultilineText,
   normalizeSingleLineText,
+  truncateText,
 } from './text';
 
 it.each([
@@ -46,4 +48,20 @@ it('joins pasted lines in single-line text', () => {
   expect(normalizeSingleLineText(' Corner \r\n\tRoastery ')).toBe(
     'Corner Roastery',
   );
+});
+
+it.each([
+  ['abcd', 'abcd'],
+  ['abcde', 'abc…'],
+  ['ab cde', 'ab…'],
+  ['😀😀😀😀😀', '😀😀😀…'],
+])('truncates %j to four code points', (text, expectedText) => {
+  expect(truncateText(text, 4)).toBe(expectedText);
+});
+
+it.each([
+  ['Caf%C3%A9', 'Café'],
+  ['100% Pizza', '100% Pizza'],
+])('decodes the percent-encoding of %j as %j', (text, expectedText) => {
+  expect(decodePercentEncoding(text)).toBe(expectedText);
 });

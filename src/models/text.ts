@@ -15,6 +15,25 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
+/** Returns at most `maxLength` code points, of which the last is an ellipsis if text was cut. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength || countCodePoints(text) <= maxLength) {
+    return text;
+  }
+  // A code point has at most two code units.
+  const codePoints = [...text.slice(0, 2 * maxLength)].slice(0, maxLength - 1);
+  return `${codePoints.join('').trimEnd()}…`;
+}
+
+/** Returns `text` unchanged when it is not valid percent-encoding, as in "100% Pizza". */
+export function decodePercentEncoding(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
 }

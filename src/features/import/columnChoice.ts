@@ -1,4 +1,4 @@
-import type {ColumnChoice, FieldName} from './parsing';
+import {type ColumnChoice, type FieldName, countAxisFields} from './parsing';
 
 const REPEATABLE_FIELDS: (FieldName | null)[] = [null, 'ignored'];
 
@@ -17,9 +17,7 @@ export function assignColumn(
 }
 
 export function hasPositionColumns({fields}: ColumnChoice): boolean {
-  const axisCounts = ['latitude', 'longitude'].map(
-    axis => fields.filter(field => field === axis).length,
-  );
+  const axisCounts = countAxisFields(fields);
   if (axisCounts.every(count => count === 0)) {
     return fields.includes('position') || fields.includes('mapLink');
   }

@@ -102,6 +102,16 @@ describe('duplicates', () => {
     expect(summarizeTargets(plan)).toEqual([['Porto', 'Porto', 2]]);
   });
 
+  it('are found for each of two maps with one name', () => {
+    const maps = [buildMap('Untitled', 1), buildMap('Untitled', 2, 'Beach')];
+
+    const plan = planImport(maps, [...maps].reverse(), {
+      destination: {kind: 'matchingMaps'},
+    });
+
+    expect(plan.duplicates).toHaveLength(3);
+  });
+
   it('include the markers in every part of an earlier split', () => {
     const maps = [buildMap('Porto', 250)];
     const existingMaps = planImport(maps, [], {allowsSplit: true}).targets.map(

@@ -44,11 +44,7 @@ export function suggestDestination(
   existingMaps: readonly DestinationMap[],
 ): Destination {
   const earlierImport = existingMaps.find(existingMap =>
-    maps.some(
-      ({name, markers}) =>
-        name === existingMap.name &&
-        partitionDuplicates(markers, existingMap.markers).duplicates.length > 0,
-    ),
+    maps.some(map => isEarlierImport(existingMap, map)),
   );
   if (earlierImport === undefined) {
     return {kind: 'newMaps'};
@@ -128,11 +124,27 @@ function assignMarkers(
       },
     ];
   }
-  const candidateMaps = destination.kind === 'matchingMaps' ? existingMaps : [];
+  // Names are not unique, so each existing map takes at most one map of the file.
+  let candidateMaps = destination.kind === 'matchingMaps' ? existingMaps : [];
   return maps.map(map => {
-    const existingMap = candidateMaps.find(({name}) => name === map.name);
+    const existingMap =
+      candidateMaps.find(candidate => isEarlierImport(candidate, map)) ??
+      candidateMaps.find(({name}) => name === map.name);
+    candidateMaps = candidateMaps.filter(
+      candidate => candidate !== existingMap,
+    );
     return {fields: existingMap ?? map, existingMap, markers: map.markers};
   });
+}
+
+function isEarlierImport(
+  existingMap: DestinationMap,
+  {name, markers}: ImportedMap,
+): boolean {
+  return (
+    name === existingMap.name &&
+    partitionDuplicates(markers, existingMap.markers).duplicates.length > 0
+  );
 }
 
 /** Checks the map count first, so that the user is not offered a split that cannot fit. */

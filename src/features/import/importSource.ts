@@ -1,4 +1,9 @@
-import type {ImportFailure, ImportedMap, SkippedItem} from './parsing';
+import type {
+  ColumnPreview,
+  ImportFailure,
+  ImportedMap,
+  SkippedItem,
+} from './parsing';
 
 /** The expanded size of a full map whose 10,000 images have 1 MB each is below this. */
 export const MAX_ARCHIVE_BYTES = 10 * 1024 ** 3;
@@ -10,6 +15,8 @@ export interface ImportContents {
   /** Empty if the file has no points. Each `imagePaths` item is an entry of the archive. */
   maps: ImportedMap[];
   skippedItems: SkippedItem[];
+  /** Present for a CSV in which some columns could hold positions. */
+  columnPreview?: ColumnPreview;
 }
 
 export type SourceFailure =

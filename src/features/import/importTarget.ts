@@ -1,8 +1,8 @@
-import {truncateText} from '@/models/coordinateInput';
 import type {DestinationMap} from '@/models/destinationMap';
 import {MAX_MAP_NAME_LENGTH, MAX_MARKERS_PER_MAP} from '@/models/limits';
 import type {TitledCoordinate} from '@/models/mapAppLinks';
 import type {MapBookFields} from '@/models/mapBookForm';
+import {truncateText} from '@/models/text';
 
 import type {ImportedMarker} from './parsing';
 

@@ -1,9 +1,9 @@
 import type {FileService} from '@/services/FileService';
 
 import {
-  type ColumnChoice,
   type ImportFileResult,
   MAX_IMPORT_FILE_BYTES,
+  type ParseOptions,
   ZIP_SIGNATURE,
   hasZipSignature,
   parseImportFile,
@@ -14,7 +14,7 @@ export async function parseLocalFile(
   files: FileService,
   path: string,
   fileName: string,
-  columnChoice?: ColumnChoice,
+  options: ParseOptions,
 ): Promise<ImportFileResult> {
   if (
     hasZipSignature(
@@ -26,5 +26,5 @@ export async function parseLocalFile(
   if ((await files.getFileSize(path)) > MAX_IMPORT_FILE_BYTES) {
     return {kind: 'tooLarge', limitName: 'bytes'};
   }
-  return parseImportFile(fileName, await files.readBytes(path), columnChoice);
+  return parseImportFile(fileName, await files.readBytes(path), options);
 }

@@ -2,28 +2,29 @@ import {resolveImages} from './archiveEntries';
 import {type ImportServices, getDocumentName} from './importFiles';
 import type {ImportSource} from './importSource';
 import {parseLocalFile} from './parseLocalFile';
-import type {ColumnChoice} from './parsing';
+import type {ParseOptions} from './parsing';
 import {readKmz} from './readKmz';
 
 /** Reads what the preview shows. It changes no data and extracts no image. */
 export async function readImportSource(
   services: ImportServices,
   documentPath: string,
-  columnChoice?: ColumnChoice,
+  options: ParseOptions = {},
 ): Promise<ImportSource> {
   const result = await parseLocalFile(
     services.files,
     documentPath,
     getDocumentName(documentPath),
-    columnChoice,
+    options,
   );
   switch (result.kind) {
     case 'archive':
-      return readKmz(services, documentPath);
+      return readKmz(services, documentPath, options);
     case 'noPoints':
     case 'parsed':
       return {
         kind: 'contents',
+        columnPreview: result.columnPreview,
         // Outside an archive, no relative path can be resolved.
         maps:
           result.kind === 'parsed'

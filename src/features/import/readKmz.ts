@@ -24,15 +24,19 @@ import {
   type ImportFileResult,
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_ITEMS,
+  type ParseOptions,
 } from './parsing';
 
 const ROOT_ENTRY_PATH = 'doc.kml';
 const KML_EXTENSION = /\.kml$/i;
 
+type EntryResult = Exclude<ImportFileResult, {kind: 'archive'}> | SourceFailure;
+
 /** Checks the listing of the archive before anything is extracted. */
 export async function readKmz(
   services: ImportServices,
   archivePath: string,
+  options: ParseOptions,
 ): Promise<ImportSource> {
   const listing = await services.zip.listEntries(archivePath).catch(() => null);
   if (listing === null) {
@@ -49,15 +53,16 @@ export async function readKmz(
   if (sumSizeBytes(listing) > MAX_ARCHIVE_BYTES) {
     return {kind: 'archiveTooLarge'};
   }
-  return readEntries(services, archivePath, entries, kmlEntries);
+  return readEntries(entries, kmlEntries, entry =>
+    parseArchiveEntry(services, archivePath, entry, options),
+  );
 }
 
 /** Reads `kmlEntries` and the entries that they link to, each once. */
 async function readEntries(
-  services: ImportServices,
-  archivePath: string,
   entries: ZipEntry[],
   kmlEntries: ZipEntry[],
+  parseEntry: (entry: ZipEntry) => Promise<EntryResult>,
 ): Promise<ImportSource> {
   const findEntry = createEntryFinder(entries);
   const contents: ImportContents = {maps: [], skippedItems: []};
@@ -78,7 +83,7 @@ async function readEntries(
     if (queuedBytes > MAX_IMPORT_FILE_BYTES) {
       return {kind: 'tooLarge', limitName: 'bytes'};
     }
-    const result = await parseEntry(services, archivePath, entry);
+    const result = await parseEntry(entry);
     if (result.kind !== 'parsed' && result.kind !== 'noPoints') {
       if (result.kind === 'tooLarge' || queuedEntries.size === 1) {
         return result;
@@ -108,11 +113,12 @@ async function readEntries(
   return {kind: 'contents', ...contents};
 }
 
-async function parseEntry(
+async function parseArchiveEntry(
   services: ImportServices,
   archivePath: string,
   entry: ZipEntry,
-): Promise<Exclude<ImportFileResult, {kind: 'archive'}> | SourceFailure> {
+  options: ParseOptions,
+): Promise<EntryResult> {
   // An unnamed map takes the name of its file, and "doc" identifies nothing.
   const fileName =
     entry.path === ROOT_ENTRY_PATH ? getDocumentName(archivePath) : entry.path;
@@ -121,7 +127,7 @@ async function parseEntry(
       services,
       archivePath,
       entry.path,
-      path => parseLocalFile(services.files, path, fileName),
+      path => parseLocalFile(services.files, path, fileName, options),
     );
     return result.kind === 'archive' ? {kind: 'unknownFormat'} : result;
   } catch (error) {

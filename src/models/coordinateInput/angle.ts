@@ -1,7 +1,7 @@
 import type {Coordinate} from '../coordinate';
 import {normalizeNumericText} from '../text';
 
-type Axis = keyof Coordinate;
+export type Axis = keyof Coordinate;
 
 interface Angle {
   degrees: number;

@@ -1,10 +1,12 @@
 import {decode as decodePlusCode} from 'pluscodes';
 
 import {type Coordinate, coordinateSchema} from '../coordinate';
-import {normalizeAngleText, parseAngle} from './angle';
+import {type Axis, normalizeAngleText, parseAngle} from './angle';
 
 const MAX_TEXT_LENGTH = 120;
 const FULL_PLUS_CODE = /^[2-9CFGHJMPQRVWX]{8}\+[2-9CFGHJMPQRVWX]{2,7}$/i;
+const POSITION_LABEL = /^(gps ?)?(coordinates|coords|location|position)? ?: ?/i;
+const QUOTED_TEXT = /^"(.+)"$/;
 const ENCLOSING_PUNCTUATION = /^[([@] ?| ?[)\]]?[.,;]?$/g;
 /** The empty alternative allows `48.8N2.3E`. */
 const PAIR_SEPARATORS = / ?[,;/、] ?| |(?<=[NS])(?=\d)/gi;
@@ -12,15 +14,24 @@ const PAIR_SEPARATORS = / ?[,;/、] ?| |(?<=[NS])(?=\d)/gi;
 const ANGLE_NOTATION = /^[+-]? ?\d*[.,]\d+$|°|[NSEW]$|^[NSEW] ?\d+\D|^l/i;
 const PRECISE_DECIMAL = /^[+-]?\d+\.\d{3,}$/;
 
-/** Parses a pair of angles or a full Plus Code. Plain numbers, as in "24 7", are neither. */
-export function parseCoordinateText(text: string): Coordinate | null {
+/**
+ * Parses a pair of angles or a full Plus Code. Plain numbers, as in "24 7", are
+ * neither. `firstAxis` orders a pair that has no hemispheres or labels.
+ */
+export function parseCoordinateText(
+  text: string,
+  firstAxis: Axis = 'latitude',
+): Coordinate | null {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const bareText = normalizeAngleText(text).replace(ENCLOSING_PUNCTUATION, '');
+  const bareText = normalizeAngleText(text)
+    .replace(POSITION_LABEL, '')
+    .replace(QUOTED_TEXT, '$1')
+    .replace(ENCLOSING_PUNCTUATION, '');
   return FULL_PLUS_CODE.test(bareText)
     ? validateCoordinate(decodePlusCode(bareText.toUpperCase()))
-    : parseAnglePair(bareText);
+    : parseAnglePair(bareText, firstAxis);
 }
 
 /** Returns null unless `value` has a latitude and a longitude within range. */
@@ -29,7 +40,7 @@ export function validateCoordinate(value: unknown): Coordinate | null {
 }
 
 /** Commas and spaces also occur inside an angle, so exactly one split must be valid. */
-function parseAnglePair(text: string): Coordinate | null {
+function parseAnglePair(text: string, firstAxis: Axis): Coordinate | null {
   const [coordinate = null, ...alternatives] = [
     ...text.matchAll(PAIR_SEPARATORS),
   ].flatMap(
@@ -37,6 +48,7 @@ function parseAnglePair(text: string): Coordinate | null {
       combineAngles(
         text.slice(0, separator.index),
         text.slice(separator.index + separator[0].length),
+        firstAxis,
       ) ?? [],
   );
   return alternatives.length === 0 ? coordinate : null;
@@ -45,6 +57,7 @@ function parseAnglePair(text: string): Coordinate | null {
 function combineAngles(
   firstText: string,
   secondText: string,
+  firstAxis: Axis,
 ): Coordinate | null {
   const first = parseAngle(firstText);
   const second = parseAngle(secondText);
@@ -55,18 +68,17 @@ function combineAngles(
   ) {
     return null;
   }
-  if (first.axis === 'longitude' && second.axis === 'latitude') {
-    return validateCoordinate({
-      latitude: second.degrees,
-      longitude: first.degrees,
-    });
+  const isUnlabeled = first.axis === null && second.axis === null;
+  const hasBothAxes =
+    first.axis !== null && second.axis !== null && first.axis !== second.axis;
+  if (!isUnlabeled && !hasBothAxes) {
+    return null;
   }
-  const isLatitudeFirst =
-    (first.axis === 'latitude' && second.axis === 'longitude') ||
-    (first.axis === null && second.axis === null);
-  return isLatitudeFirst
-    ? validateCoordinate({latitude: first.degrees, longitude: second.degrees})
-    : null;
+  return validateCoordinate(
+    (first.axis ?? firstAxis) === 'latitude'
+      ? {latitude: first.degrees, longitude: second.degrees}
+      : {latitude: second.degrees, longitude: first.degrees},
+  );
 }
 
 function hasAngleNotation(angleTexts: string[]): boolean {

@@ -1,5 +1,4 @@
 export {parseAxisDegrees} from './angle';
 export type {CoordinateInput} from './coordinateInput';
+export {parseCoordinateText} from './coordinateText';
 export {parseCoordinateInput} from './parseCoordinateInput';
-export {decodePercentEncoding} from './percentEncoding';
-export {truncateText} from './truncateText';

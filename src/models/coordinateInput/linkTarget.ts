@@ -14,6 +14,8 @@ const DECIMAL = '[+-]?\\d{1,3}(?:\\.\\d+)?';
 const LABELED_PAIR = new RegExp(
   `^(?:loc: ?|([^@]*)@)?(${DECIMAL}), {0,2}(${DECIMAL})(?: ?\\((.*)\\))?$`,
 );
+/** URL decoding turns the unescaped "+" of a Plus Code into a space. */
+const SPACED_PLUS_CODE = /^(\w{8}) (\w{2,3})$/;
 
 /** Parses a decoded query value or path segment, which holds a coordinate, a title or both. */
 export function parseLinkTarget(text: string): LinkTarget {
@@ -25,7 +27,9 @@ export function parseLinkTarget(text: string): LinkTarget {
       title: leadingTitle ?? trailingTitle,
     };
   }
-  const coordinate = parseCoordinateText(text);
+  const coordinate = parseCoordinateText(
+    text.replace(/^loc:/, '').replace(SPACED_PLUS_CODE, '$1+$2'),
+  );
   return coordinate === null ? {title: text} : {coordinate};
 }
 

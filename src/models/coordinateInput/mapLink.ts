@@ -1,10 +1,9 @@
 import {URL} from 'react-native-url-polyfill';
 
 import {MAX_TITLE_LENGTH} from '../limits';
-import {normalizeSingleLineText} from '../text';
+import {normalizeSingleLineText, truncateText} from '../text';
 import type {CoordinateInput} from './coordinateInput';
 import {MAP_PROVIDERS} from './mapProviders';
-import {truncateText} from './truncateText';
 
 const MAX_LINK_LENGTH = 4000;
 const WEB_PREFIX = /^(https?:\/\/)?(www\.)?/i;
@@ -14,7 +13,7 @@ const SHORT_LINK =
 const GOOGLE_ID_PREFIX = 'place_id:';
 
 export function parseMapLink(text: string): CoordinateInput {
-  const link = text.replace(WEB_PREFIX, '');
+  const link = text.replace(WEB_PREFIX, '').replaceAll('&amp;', '&');
   if (SHORT_LINK.test(link)) {
     return {kind: 'shortLink'};
   }

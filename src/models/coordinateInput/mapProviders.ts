@@ -1,5 +1,6 @@
 import type {URL} from 'react-native-url-polyfill';
 
+import {decodePercentEncoding} from '../text';
 import {parseCoordinateText} from './coordinateText';
 import {
   GEOHASH_ALPHABET,
@@ -12,7 +13,6 @@ import {
   parseLinkTarget,
   readQueryTargets,
 } from './linkTarget';
-import {decodePercentEncoding} from './percentEncoding';
 
 interface MapProvider {
   /** Matches a link without its http(s) scheme and "www.". */
@@ -29,7 +29,7 @@ export const MAP_PROVIDERS: MapProvider[] = [
     readTargets: readGoogleTargets,
   },
   {
-    pattern: /^(maps\.apple\.com[/?]|maps:\/\/)/i,
+    pattern: /^((beta\.)?maps\.apple\.com[/?]|maps:(\/\/|\?))/i,
     readTargets: readAppleTargets,
   },
   {
@@ -63,7 +63,8 @@ function readGoogleTargets(url: URL): LinkTarget[] {
   const destinations = readQueryTargets(url, ['destination', 'daddr']);
 
   if (mode === 'dir' || destinations.length > 0) {
-    const lastStop = findLastMatch(link, /!1d(-?[\d.]+)!2d(-?[\d.]+)/g);
+    // Each stop starts with "!1m", and the last one can lack a position.
+    const lastStop = /!1d(-?[\d.]+)!2d(-?[\d.]+)(?!.*!1[dm])/.exec(link) ?? [];
     return [
       ...destinations,
       pathTarget,
@@ -76,7 +77,8 @@ function readGoogleTargets(url: URL): LinkTarget[] {
   return [
     createLinkTarget(marker[1], marker[2]),
     mode === 'place' ? pathTarget : {coordinate: pathTarget.coordinate},
-    ...readQueryTargets(url, ['query', 'q', 'viewpoint', 'll', 'center']),
+    ...readQueryTargets(url, ['query', 'q', 'viewpoint', 'cbll']),
+    ...readQueryTargets(url, ['ll', 'center']),
     createLinkTarget(viewport[1], viewport[2]),
   ];
 }
@@ -84,13 +86,17 @@ function readGoogleTargets(url: URL): LinkTarget[] {
 function readAppleTargets(url: URL): LinkTarget[] {
   return [
     {title: url.searchParams.get('name')},
-    ...readQueryTargets(url, ['coordinate', 'll', 'q']),
-    ...readQueryTargets(url, ['destination', 'daddr', 'center']),
+    ...readQueryTargets(url, ['destination', 'daddr']),
+    ...readQueryTargets(url, ['coordinate', 'll', 'q', 'center']),
   ];
 }
 
 function readOpenStreetMapTargets(url: URL): LinkTarget[] {
   const {searchParams} = url;
+  if (url.pathname === '/directions') {
+    const lastStop = searchParams.get('route')?.split(';').at(-1);
+    return [parseLinkTarget(lastStop ?? searchParams.get('to') ?? '')];
+  }
   const code = /^\/go\/([\w~]{3,12})-*$/.exec(url.pathname)?.[1];
   const viewport = /map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/.exec(url.hash) ?? [];
   return [

@@ -5,27 +5,57 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {assignColumn, hasPositionColumns} from '@/features/import/columnChoice';
-import type {ColumnChoice} from '@/features/import/parsing';
+import type {ColumnChoice, ColumnPreview} from '@/features/import/parsing';
 
 import {CheckboxRow} from './components/CheckboxRow';
 import {type Column, ColumnRow} from './components/ColumnRow';
+import {EncodingSheet} from './components/EncodingSheet';
 import {FieldSheet} from './components/FieldSheet';
 import {ImportLayout} from './components/ImportLayout';
+import {EncodingSection} from './sections/EncodingSection';
+import {selectNonAsciiTexts} from './textSamples';
 
 interface ColumnChooserProps {
-  previewRows: string[][];
-  initialChoice: ColumnChoice;
+  columnPreview: ColumnPreview;
+  encoding: string | undefined;
+  onSelectEncoding: (encoding: string | undefined) => void;
   onConfirm: (choice: ColumnChoice) => void;
 }
 
 export function ColumnChooser({
-  previewRows,
-  initialChoice,
+  columnPreview: {previewRows, suggestedChoice},
+  encoding,
+  onSelectEncoding,
   onConfirm,
 }: ColumnChooserProps) {
-  const [choice, setChoice] = useState(initialChoice);
+  const [choice, setChoice] = useState(suggestedChoice);
   const [editedColumn, setEditedColumn] = useState<Column | null>(null);
+  const [isChoosingEncoding, setIsChoosingEncoding] = useState(false);
   const isComplete = hasPositionColumns(choice);
+
+  function renderOverlay() {
+    if (isChoosingEncoding) {
+      return (
+        <EncodingSheet
+          encoding={encoding}
+          onSelect={onSelectEncoding}
+          onClose={() => setIsChoosingEncoding(false)}
+        />
+      );
+    }
+    return (
+      editedColumn && (
+        <FieldSheet
+          column={editedColumn}
+          onSelect={field => {
+            setChoice(assignColumn(choice, editedColumn.index, field));
+            setEditedColumn(null);
+          }}
+          onClose={() => setEditedColumn(null)}
+        />
+      )
+    );
+  }
 
   return (
     <ImportLayout
@@ -36,18 +66,7 @@ export function ColumnChooser({
           onPress={() => onConfirm(choice)}
         />
       }
-      overlay={
-        editedColumn && (
-          <FieldSheet
-            column={editedColumn}
-            onSelect={field => {
-              setChoice(assignColumn(choice, editedColumn.index, field));
-              setEditedColumn(null);
-            }}
-            onClose={() => setEditedColumn(null)}
-          />
-        )
-      }>
+      overlay={renderOverlay()}>
       <FlashList
         data={createColumns(previewRows, choice)}
         renderItem={({item: column}) => (
@@ -64,6 +83,10 @@ export function ColumnChooser({
                 both coordinates.
               </AppText>
             </View>
+            <EncodingSection
+              samples={selectNonAsciiTexts(previewRows.flat())}
+              onChange={() => setIsChoosingEncoding(true)}
+            />
             <CheckboxRow
               label="First row is column names"
               isChecked={choice.hasHeader}

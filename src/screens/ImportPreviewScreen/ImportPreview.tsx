@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {Banner} from '@/components/Banner';
@@ -8,20 +8,27 @@ import type {DestinationMap} from '@/models/destinationMap';
 import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
 import {DestinationSheet} from './components/DestinationSheet';
+import {EncodingSheet} from './components/EncodingSheet';
 import {ImportLayout} from './components/ImportLayout';
 import {TaskOverlay} from './components/TaskOverlay';
 import {useImportPlan} from './hooks/useImportPlan';
 import {useImportTask} from './hooks/useImportTask';
 import {ActionsSection} from './sections/ActionsSection';
 import {DestinationSection} from './sections/DestinationSection';
+import {EncodingSection} from './sections/EncodingSection';
 import {ItemsSection} from './sections/ItemsSection';
 import {NoPointsSection} from './sections/NoPointsSection';
 import {SummarySection} from './sections/SummarySection';
+import {selectMarkerSamples} from './textSamples';
+
+type SheetName = 'destination' | 'encoding';
 
 interface ImportPreviewProps {
   documentPath: string;
   contents: ImportContents;
   currentMaps: DestinationMap[];
+  encoding: string | undefined;
+  onSelectEncoding: (encoding: string | undefined) => void;
   onChangeColumns?: () => void;
 }
 
@@ -29,6 +36,8 @@ export function ImportPreview({
   documentPath,
   contents,
   currentMaps,
+  encoding,
+  onSelectEncoding,
   onChangeColumns,
 }: ImportPreviewProps) {
   const task = useImportTask();
@@ -36,15 +45,44 @@ export function ImportPreview({
   // After the commit, currentMaps would make every imported marker a duplicate.
   const existingMaps =
     task.state.status === 'succeeded' ? mapsBeforeImport : currentMaps;
-  const [isChoosingDestination, setIsChoosingDestination] = useState(false);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const {targets, violation, addedMarkers, groups, options, updateOptions} =
     useImportPlan(contents, existingMaps);
   const {maps, skippedItems} = contents;
   const hasPoints = maps.length > 0;
+  const textSamples = useMemo(() => selectMarkerSamples(maps), [maps]);
 
   function startImport() {
     setMapsBeforeImport(currentMaps);
     task.startImport({documentPath, targets});
+  }
+
+  function renderOverlay() {
+    switch (sheetName) {
+      case 'destination':
+        return (
+          <DestinationSheet
+            maps={maps}
+            existingMaps={existingMaps}
+            destination={options.destination}
+            onSelect={destination => {
+              updateOptions({destination});
+              setSheetName(null);
+            }}
+            onClose={() => setSheetName(null)}
+          />
+        );
+      case 'encoding':
+        return (
+          <EncodingSheet
+            encoding={encoding}
+            onSelect={onSelectEncoding}
+            onClose={() => setSheetName(null)}
+          />
+        );
+      case null:
+        return <TaskOverlay task={task} />;
+    }
   }
 
   return (
@@ -67,22 +105,7 @@ export function ImportPreview({
           />
         </>
       }
-      overlay={
-        isChoosingDestination ? (
-          <DestinationSheet
-            maps={maps}
-            existingMaps={existingMaps}
-            destination={options.destination}
-            onSelect={destination => {
-              updateOptions({destination});
-              setIsChoosingDestination(false);
-            }}
-            onClose={() => setIsChoosingDestination(false)}
-          />
-        ) : (
-          <TaskOverlay task={task} />
-        )
-      }>
+      overlay={renderOverlay()}>
       <ItemsSection
         groups={groups}
         includesDuplicates={options.includesDuplicates}
@@ -91,20 +114,26 @@ export function ImportPreview({
         }
         header={
           hasPoints ? (
-            <View className="gap-5 px-5 pb-5 pt-3">
-              <SummarySection
-                fileName={getDocumentName(documentPath)}
-                maps={maps}
-                addedMarkers={addedMarkers}
-                isReady={violation === null}
+            <>
+              <View className="gap-5 px-5 pb-4 pt-3">
+                <SummarySection
+                  fileName={getDocumentName(documentPath)}
+                  maps={maps}
+                  addedMarkers={addedMarkers}
+                  isReady={violation === null}
+                />
+                <DestinationSection
+                  destination={options.destination}
+                  targets={targets}
+                  existingMaps={existingMaps}
+                  onChange={() => setSheetName('destination')}
+                />
+              </View>
+              <EncodingSection
+                samples={textSamples}
+                onChange={() => setSheetName('encoding')}
               />
-              <DestinationSection
-                destination={options.destination}
-                targets={targets}
-                existingMaps={existingMaps}
-                onChange={() => setIsChoosingDestination(true)}
-              />
-            </View>
+            </>
           ) : (
             <NoPointsSection skippedItems={skippedItems} />
           )

@@ -115,6 +115,22 @@ describe('the preview', () => {
     expect(await screen.findByText('47.25000, 11.50000')).toBeOnTheScreen();
   });
 
+  it('lets the user correct detected columns', async () => {
+    await openPreview(
+      'Owner name,Place,lat,lon\nAna,Hut,1,2',
+      undefined,
+      'poi.csv',
+    );
+
+    await pressButton('Columns');
+    await pressButton('Place: Add to note');
+    await pressCheckbox('Title');
+    await pressButton('Continue');
+
+    await screen.findByText('1 marker ready');
+    expect(screen.getByText('Hut')).toBeOnTheScreen();
+  });
+
   it('says that a file of lines has no points', async () => {
     await openPreview(
       buildKml(
@@ -158,6 +174,39 @@ describe('the preview', () => {
         await files.listDirectory(`${files.cacheDirectory}/imports`),
       ).toEqual([]),
     );
+  });
+});
+
+describe('the encoding choice', () => {
+  async function chooseEncoding(bytes: Uint8Array, encodingLabel: string) {
+    await openPreview(bytes, undefined, 'poi.csv');
+    await pressButton('Letters look wrong?');
+    await pressCheckbox(encodingLabel);
+  }
+
+  it('corrects the titles', async () => {
+    const bytes = Buffer.from('name;lat;lon\n\xa3\xf3d\x9f;1;2', 'latin1');
+
+    await chooseEncoding(bytes, 'Central European');
+
+    expect(await screen.findByHintText('Łódź')).toBeOnTheScreen();
+  });
+
+  it('makes the column chooser unnecessary for a Cyrillic header', async () => {
+    const header = '\xf8\xe8\xf0\xee\xf2\xe0;\xe4\xee\xeb\xe3\xee\xf2\xe0';
+
+    await chooseEncoding(Buffer.from(`${header}\n1;2`, 'latin1'), 'Cyrillic');
+
+    expect(await screen.findByText('1 marker ready')).toBeOnTheScreen();
+  });
+
+  it('can be reset when it makes the file unreadable', async () => {
+    const bytes = Buffer.from('\ufeffname;lat;lon\nCafé;1;2', 'utf16le');
+    await chooseEncoding(bytes, 'Greek');
+
+    await pressButton('Use Automatic');
+
+    expect(await screen.findByText('1 marker ready')).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,7 @@ import {
   deleteStagedDocument,
   getDocumentName,
 } from '@/features/import/importFiles';
-import type {ColumnChoice} from '@/features/import/parsing';
+import type {ColumnPreview, ParseOptions} from '@/features/import/parsing';
 import {useDestinationMaps, useImportSource} from '@/hooks/importPreview';
 import type {RouteProps} from '@/routes/routes';
 import {useServices} from '@/services/ServicesContext';
@@ -15,6 +15,7 @@ import {
   ReadErrorState,
   ReadingState,
   RefusedState,
+  WrongEncodingState,
 } from './components/FileStates';
 
 export function ImportPreviewScreen({
@@ -23,16 +24,14 @@ export function ImportPreviewScreen({
 }: RouteProps<'ImportPreview'>) {
   const {documentPath} = route.params;
   const {files} = useServices();
-  const [columnChoice, setColumnChoice] = useState<ColumnChoice>();
-  const [isChoosingColumns, setIsChoosingColumns] = useState(true);
-  const {data: detectedSource} = useImportSource(documentPath);
-  const sourceQuery = useImportSource(documentPath, columnChoice);
+  const [options, setOptions] = useState<ParseOptions>({});
+  const [isEditingColumns, setIsEditingColumns] = useState(false);
+  const sourceQuery = useImportSource(documentPath, options);
   const mapsQuery = useDestinationMaps();
   const source = sourceQuery.data;
   const failedQuery = [sourceQuery, mapsQuery].find(
     query => query.isLoadingError,
   );
-  const needsColumns = detectedSource?.kind === 'ambiguousColumns';
 
   useEffect(
     () =>
@@ -42,18 +41,24 @@ export function ImportPreviewScreen({
     [navigation, files, documentPath],
   );
 
-  if (needsColumns && isChoosingColumns) {
+  function selectEncoding(encoding: string | undefined) {
+    setOptions({...options, encoding});
+  }
+
+  function renderColumnChooser(columnPreview: ColumnPreview) {
     return (
       <ColumnChooser
-        previewRows={detectedSource.previewRows}
-        initialChoice={columnChoice ?? detectedSource.suggestedChoice}
-        onConfirm={choice => {
-          setColumnChoice(choice);
-          setIsChoosingColumns(false);
+        columnPreview={columnPreview}
+        encoding={options.encoding}
+        onSelectEncoding={selectEncoding}
+        onConfirm={columnChoice => {
+          setOptions({...options, columnChoice});
+          setIsEditingColumns(false);
         }}
       />
     );
   }
+
   if (failedQuery !== undefined) {
     return (
       <ReadErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
@@ -62,16 +67,28 @@ export function ImportPreviewScreen({
   if (source === undefined || mapsQuery.data === undefined) {
     return <ReadingState fileName={getDocumentName(documentPath)} />;
   }
-  if (source.kind !== 'contents') {
-    return <RefusedState failure={source} />;
+  if (source.kind !== 'contents' && source.kind !== 'ambiguousColumns') {
+    return options.encoding === undefined ? (
+      <RefusedState failure={source} />
+    ) : (
+      <WrongEncodingState onReset={() => selectEncoding(undefined)} />
+    );
+  }
+  if (source.kind === 'ambiguousColumns') {
+    return renderColumnChooser(source);
+  }
+  if (isEditingColumns && source.columnPreview !== undefined) {
+    return renderColumnChooser(source.columnPreview);
   }
   return (
     <ImportPreview
       documentPath={documentPath}
       contents={source}
       currentMaps={mapsQuery.data}
+      encoding={options.encoding}
+      onSelectEncoding={selectEncoding}
       onChangeColumns={
-        needsColumns ? () => setIsChoosingColumns(true) : undefined
+        source.columnPreview && (() => setIsEditingColumns(true))
       }
     />
   );

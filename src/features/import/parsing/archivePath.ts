@@ -1,4 +1,4 @@
-import {decodePercentEncoding} from '@/models/coordinateInput';
+import {decodePercentEncoding} from '@/models/text';
 
 /** A URL scheme, a Windows drive or the file system root. */
 const ABSOLUTE_REFERENCE = /^([a-z][a-z\d+.-]*:|\/)/i;

@@ -1,12 +1,15 @@
 import {coordinateSchema} from '@/models/coordinate';
-import {truncateText} from '@/models/coordinateInput';
 import {
   MAX_MAP_NAME_LENGTH,
   MAX_MAP_PURPOSE_LENGTH,
   MAX_TITLE_LENGTH,
 } from '@/models/limits';
 import {PALETTE_HEX} from '@/models/palette';
-import {normalizeMultilineText, normalizeSingleLineText} from '@/models/text';
+import {
+  normalizeMultilineText,
+  normalizeSingleLineText,
+  truncateText,
+} from '@/models/text';
 
 import {createImportedMarker} from './createImportedMarker';
 import {MAX_IMPORT_ITEMS} from './importLimits';
@@ -61,6 +64,7 @@ export function createImportResult(
     format,
     skippedItems,
     linkedPaths: source.linkedPaths ?? [],
+    columnPreview: source.columnPreview,
   };
   const maps = [...markersByMapName].map(([name, markers]) => ({
     ...truncateMapText(name, normalizeMultilineText(source.purpose ?? '')),

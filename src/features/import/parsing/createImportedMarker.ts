@@ -1,5 +1,4 @@
 import {type Coordinate, formatCoordinate} from '@/models/coordinate';
-import {truncateText} from '@/models/coordinateInput';
 import {
   MAX_IMAGES_PER_MARKER,
   MAX_NOTE_LENGTH,
@@ -13,6 +12,7 @@ import {
   countCodePoints,
   normalizeMultilineText,
   normalizeSingleLineText,
+  truncateText,
 } from '@/models/text';
 import {websiteSchema} from '@/models/website';
 

@@ -30,14 +30,14 @@ export function readCsv(
 
   const {rows} = table;
   const choice = columnChoice ?? suggestColumnChoice(rows);
+  const columnPreview = {
+    previewRows: rows
+      .slice(0, PREVIEW_ROW_COUNT)
+      .map(({cells}) => choice.fields.map((_, index) => cells[index] ?? '')),
+    suggestedChoice: choice,
+  };
   if (columnChoice === undefined && isAmbiguous(rows, choice)) {
-    return {
-      kind: 'ambiguousColumns',
-      previewRows: rows
-        .slice(0, PREVIEW_ROW_COUNT)
-        .map(({cells}) => choice.fields.map((_, index) => cells[index] ?? '')),
-      suggestedChoice: choice,
-    };
+    return {kind: 'ambiguousColumns', ...columnPreview};
   }
   const header = choice.hasHeader ? rows[0]?.cells : undefined;
   const items = rows
@@ -50,7 +50,11 @@ export function readCsv(
   if (lastItem !== undefined && isTotalRow(lastItem, items.slice(0, -1))) {
     lastItem.position = 'totalRow';
   }
-  return {kind: 'source', items};
+  return {
+    kind: 'source',
+    items,
+    columnPreview: rows.some(hasPositionCells) ? columnPreview : undefined,
+  };
 }
 
 /** The title alone is no evidence, because Total is also a chain of filling stations. */

@@ -1,5 +1,5 @@
 import {type CsvRow, hasPositionCells} from './csvTable';
-import {type FieldName, matchFields} from './fieldNames';
+import {type FieldName, countAxisFields, matchFields} from './fieldNames';
 import type {ColumnChoice} from './importResult';
 import {POSITION_TEXT_FIELDS, parsePositionText} from './propertyPosition';
 
@@ -31,9 +31,7 @@ export function isAmbiguous(rows: CsvRow[], {fields}: ColumnChoice): boolean {
   if (!rows.some(hasPositionCells)) {
     return false;
   }
-  const axisColumnCounts = ['latitude', 'longitude'].map(
-    axis => fields.filter(field => field === axis).length,
-  );
+  const axisColumnCounts = countAxisFields(fields);
   const hasPositionColumns =
     axisColumnCounts.every(count => count === 1) ||
     fields.some(

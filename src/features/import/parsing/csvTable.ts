@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import {normalizeQuotes} from './csvQuotes';
 import {matchFields} from './fieldNames';
 import {MAX_IMPORT_ITEMS} from './importLimits';
 import type {ImportFailure} from './importResult';
@@ -29,7 +30,12 @@ export function parseCsvTable(text: string): CsvTable | ImportFailure {
   // Papa Parse accepts one line ending per file, and edited files mix them.
   const csvText = text.replace(/\r\n?/g, '\n');
   const maxRowCount = MAX_IMPORT_ITEMS + SAMPLE_ROW_COUNT;
-  const rows = parseRows(csvText, detectDelimiter(csvText), maxRowCount + 1);
+  const delimiter = detectDelimiter(csvText);
+  const rows = parseRows(
+    normalizeQuotes(csvText, delimiter),
+    delimiter,
+    maxRowCount + 1,
+  );
   if (rows.length > maxRowCount) {
     return {kind: 'tooLarge', limitName: 'items'};
   }

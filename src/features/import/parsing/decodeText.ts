@@ -1,11 +1,11 @@
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {ensureString} from 'ensure-string';
 
-// ensure-string needs a global TextDecoder with UTF-16 and Windows-1252,
-// which React Native does not guarantee.
+// ensure-string takes its decoder from the global scope, where React Native
+// guarantees neither UTF-16 nor the Windows code pages.
 Object.assign(globalThis, {TextDecoder});
 
-/** Decodes UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
-export function decodeText(bytes: Uint8Array): string {
-  return ensureString(bytes);
+/** Without `encoding`, decodes UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
+export function decodeText(bytes: Uint8Array, encoding?: string): string {
+  return ensureString(bytes, {encoding});
 }

@@ -29,6 +29,7 @@ const PRIMARY_LABELS = indexLabels([
   ['map', 'map mapname'],
   ['title', 'title name nom nombre nome naam namn navn nimi nazwa název'],
   ['title', 'titel titre título titolo название имя 名前 名称 タイトル 이름'],
+  ['title', 'назва наименование 名稱'],
   ['note', 'note notes description desc comment comments usercomment remarks'],
   ['note', 'memo details notiz notizen beschreibung kommentar commentaire'],
   ['note', 'nota notas descripción descrição descrizione opis описание メモ'],
@@ -43,9 +44,11 @@ const PRIMARY_LABELS = indexLabels([
   ['icon', 'icon iconid markersymbol sym'],
   ['color', 'color colour markercolor iconcolor iconcolour farbe couleur'],
   ['latitude', 'latitude lat latitud latitudine breitengrad breedtegraad'],
+  ['latitude', 'szerokośćgeograficzna zeměpisnášířka enlem'],
   ['latitude', 'широта 緯度 纬度 위도'],
   ['longitude', 'longitude lon lng long longitud longitudine längengrad'],
   ['longitude', 'lengtegraad долгота 経度 经度 經度 경도'],
+  ['longitude', 'długośćgeograficzna zeměpisnádélka boylam довгота'],
   ['position', 'wkt geometry geom thegeom coordinates coordinate coords'],
   ['position', 'latlon latlng latlong latitudelongitude pluscode'],
   ['position', 'gpscoordinates geocoordinates geolocation geopoint'],
@@ -95,12 +98,33 @@ export function matchFields(labels: readonly string[]): (FieldName | null)[] {
   );
 }
 
+/** Whether `label` names the longitude before the latitude, as "Lon/Lat" does. */
+export function isLongitudeFirst(label: string): boolean {
+  return matchWords(splitWords(label))[0] === 'longitude';
+}
+
+/** Returns how many of `fields` are a latitude, and how many a longitude. */
+export function countAxisFields(
+  fields: readonly (FieldName | null)[],
+): number[] {
+  return ['latitude', 'longitude'].map(
+    axis => fields.filter(field => field === axis).length,
+  );
+}
+
+function matchWords(words: string[]): FieldName[] {
+  return words.flatMap(word => LABEL_WORDS.get(word) ?? []);
+}
+
 function matchField(label: string): FieldMatch | null {
   const words = splitWords(label);
   const key = words.join('');
-  const candidates = [
+  const wordFields = matchWords(words);
+  const hasBothAxes =
+    wordFields.includes('latitude') && wordFields.includes('longitude');
+  const candidates: (FieldName | undefined)[] = [
     PRIMARY_LABELS.get(key),
-    words.map(word => LABEL_WORDS.get(word)).find(Boolean),
+    hasBothAxes ? 'position' : wordFields[0],
     SECONDARY_LABELS.get(key),
   ];
   const field = candidates.find(Boolean);

@@ -123,3 +123,16 @@ it.each([
     skippedItems: [{reason}],
   });
 });
+
+it('reads the name and color in the properties of a uMap layer', () => {
+  const result = parseJson({
+    type: 'umap',
+    layers: [
+      {features: [FEATURE], properties: {name: 'Parks', color: 'Green'}},
+    ],
+  });
+
+  expect(getMarkers(result)).toMatchObject([
+    {tags: ['Parks'], iconColour: PALETTE_HEX.green},
+  ]);
+});

@@ -38,28 +38,39 @@ export function readGeoJson(text: string): SourceFile | ImportFailure {
 
 function readFeatureArray(values: unknown[]): SourceItem[] | null {
   return values.some(value => readObject(value).type === 'Feature')
-    ? readItems({features: values})
+    ? readFeatures(values, {})
     : null;
 }
 
 /** Returns null if `object` is not GeoJSON or a uMap backup. */
 function readItems(object: JsonObject): SourceItem[] | null {
   if (object.type === 'umap') {
-    return readArray(object.layers).flatMap(
-      layer => readItems(readObject(layer)) ?? [],
-    );
+    return readArray(object.layers).map(readObject).flatMap(readUmapLayer);
   }
   if (Array.isArray(object.features)) {
-    const layerOptions = getUmapOptions(object);
-    return object.features.map(feature =>
-      readFeature(readObject(feature), layerOptions),
-    );
+    return readFeatures(object.features, getUmapOptions(object));
   }
   if (object.type === 'Feature') {
     return [readFeature(object, {})];
   }
   const isGeometry = 'coordinates' in object || 'geometries' in object;
   return isGeometry ? [readFeature({geometry: object}, {})] : null;
+}
+
+function readUmapLayer(layer: JsonObject): SourceItem[] {
+  return readFeatures(readArray(layer.features), {
+    ...readObject(layer.properties),
+    ...getUmapOptions(layer),
+  });
+}
+
+function readFeatures(
+  features: unknown[],
+  layerOptions: JsonObject,
+): SourceItem[] {
+  return features.map(feature =>
+    readFeature(readObject(feature), layerOptions),
+  );
 }
 
 function readFeature(

@@ -88,3 +88,19 @@ it.each([
     skippedItems: [{reason}],
   });
 });
+
+it("keeps the contact details in OsmAnd's extensions", () => {
+  const result = parseGpx(`<wpt lat="1" lon="2"><extensions>
+    <osmand:osm_tag_phone>+44 20 7946 0000</osmand:osm_tag_phone>
+    <osmand:website>https://example.org</osmand:website>
+    <osmand:amenity_opening_hours>24/7</osmand:amenity_opening_hours>
+  </extensions></wpt>`);
+
+  expect(getMarkers(result)).toMatchObject([
+    {
+      phone: '+44 20 7946 0000',
+      website: 'https://example.org',
+      note: 'Opening hours: 24/7',
+    },
+  ]);
+});

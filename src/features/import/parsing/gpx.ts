@@ -13,6 +13,7 @@ import {
   findChildren,
   findDescendants,
   getChildText,
+  getMarkup,
   getText,
   parseXml,
 } from './xml';
@@ -26,6 +27,13 @@ interface WaypointContext {
 
 /** Guru Maps writes an icon number in <type>, and Garmin writes "user". */
 const NON_GROUP_TYPE = /^(\d+|user)$/;
+const GARMIN_ADDRESS_NAMES = [
+  'StreetAddress',
+  'City',
+  'State',
+  'PostalCode',
+  'Country',
+];
 
 /** Reads the DOM, because togeojson omits invalid waypoints and GPX 1.0 links without a report. */
 export function readGpx(text: string): SourceFile {
@@ -65,30 +73,16 @@ function readWaypoint(waypoint: Element, context: WaypointContext): SourceItem {
     findChildren(waypoint, 'extensions')[0],
     '*',
   );
-  const getExtensionTexts = (localName: string) =>
-    extensions.filter(element => element.localName === localName).map(getText);
-
   const type = getChildText(waypoint, 'type');
   const symbol = getChildText(waypoint, 'sym');
   const descriptions = ['desc', 'cmt'].map(localName =>
-    readDescription(getChildText(waypoint, localName), context),
-  );
-  const garminAddress = [
-    'StreetAddress',
-    'City',
-    'State',
-    'PostalCode',
-    'Country',
-  ]
-    .flatMap(getExtensionTexts)
-    .filter(Boolean)
-    .join(', ');
-  const links = findChildren(waypoint, 'link').map(
-    link => link.getAttribute('href') ?? '',
+    readDescription(getMarkup(findChildren(waypoint, localName)[0]), context),
   );
   // Garmin puts the color in the symbol, as in "Flag, Blue".
-  const [colorText = context.groupColors.get(type) ?? symbol.split(', ')[1]] =
-    getExtensionTexts('color');
+  const colorText =
+    selectTexts(extensions, ['color'])[0] ??
+    context.groupColors.get(type) ??
+    symbol.split(', ')[1];
 
   const properties = [
     ...createFieldProperties(
@@ -96,31 +90,60 @@ function readWaypoint(waypoint: Element, context: WaypointContext): SourceItem {
       'Description',
       descriptions.map(({text}) => text),
     ),
-    ...createFieldProperties('address', 'Address', [
-      ...getExtensionTexts('address'),
-      garminAddress,
-    ]),
-    ...createFieldProperties(
-      'phone',
-      'Phone',
-      getExtensionTexts('PhoneNumber'),
-    ),
-    ...createFieldProperties('website', 'Link', [
-      ...links,
-      getChildText(waypoint, 'url'),
-    ]),
+    ...readContactProperties(waypoint, extensions),
   ];
   return {
     ...createSourceItem(properties, readPosition(waypoint)),
     title: getChildText(waypoint, 'name'),
     tags: [
       NON_GROUP_TYPE.test(type) ? '' : type,
-      ...getExtensionTexts('Category'),
+      ...selectTexts(extensions, ['Category']),
     ],
-    iconName: getExtensionTexts('icon')[0] ?? symbol,
+    iconName: selectTexts(extensions, ['icon'])[0] ?? symbol,
     color: findPaletteColor(colorText ?? ''),
     imageReferences: descriptions.flatMap(content => content.imageReferences),
   };
+}
+
+/** Garmin's extension names are capitalized, and OsmAnd's are lower case. */
+function readContactProperties(
+  waypoint: Element,
+  extensions: Element[],
+): Property[] {
+  const addresses = [
+    ...selectTexts(extensions, ['address']),
+    selectTexts(extensions, GARMIN_ADDRESS_NAMES).join(', '),
+  ];
+  const phones = selectTexts(extensions, [
+    'PhoneNumber',
+    'phone',
+    'osm_tag_phone',
+  ]);
+  const links = [
+    ...selectTexts(extensions, ['website', 'osm_tag_website']),
+    ...findChildren(waypoint, 'link').map(
+      link => link.getAttribute('href') ?? '',
+    ),
+    getChildText(waypoint, 'url'),
+  ];
+  const openingHours = selectTexts(extensions, [
+    'opening_hours',
+    'amenity_opening_hours',
+  ]);
+  return [
+    ...createFieldProperties('address', 'Address', addresses),
+    ...createFieldProperties('phone', 'Phone', phones),
+    ...createFieldProperties('website', 'Link', links),
+    ...createFieldProperties(null, 'Opening hours', openingHours),
+  ];
+}
+
+/** Returns the non-empty texts of the `elements` with `localNames`, in the order of the names. */
+function selectTexts(elements: Element[], localNames: string[]): string[] {
+  return localNames
+    .flatMap(name => elements.filter(({localName}) => localName === name))
+    .map(getText)
+    .filter(text => text !== '');
 }
 
 function readPosition(waypoint: Element): SourcePosition {
@@ -139,7 +162,7 @@ function readDescription(
 }
 
 function createFieldProperties(
-  field: FieldName,
+  field: FieldName | null,
   label: string,
   values: string[],
 ): Property[] {

@@ -12,6 +12,7 @@ it.each([
   ],
   ['<a href="https://example.org/">example.org</a>', 'example.org'],
   ['<style>p {}</style><script>run()</script><!-- x -->Text', 'Text'],
+  ['One\n<b>Two</b>\nThree', 'One\nTwo\nThree'],
   ['I <3 it<br>1 < 2', 'I <3 it\n1 < 2'],
 ])('converts %j to %j', (html, expected) => {
   expect(parseDescription(html).text).toBe(expected);

@@ -14,13 +14,24 @@ const INVISIBLE_CONTENT =
 const TOKENS = /<(\/?[a-z][\w:-]*)(\s[^<>]*)?\/?>|[^<]+|</gi;
 const BLOCK_TAG =
   /^\/?(p|div|h[1-6r]|ul|ol|li|dl|dt|dd|table|tr|blockquote|pre|center|section)$/;
+const LAYOUT_TAG = /<(br|p|div|li|tr)\b/i;
+const TAGS_AND_LINE_BREAKS = /<\/?[a-z][^<>]*>|\n/gi;
 const URL_ATTRIBUTE = /\s(?:href|src)\s*=\s*(?:"([^"]*)"|'([^']*)'|(\S+))/i;
 
 /** Converts a description, which is HTML or plain text, to plain text. Links keep their URL. */
 export function parseDescription(description: string): HtmlContent {
   return description.includes('<') && COMMON_TAG.test(description)
-    ? parseHtml(description.replace(INVISIBLE_CONTENT, ''))
+    ? parseHtml(preserveLineBreaks(description.replace(INVISIBLE_CONTENT, '')))
     : {text: decodeHTMLStrict(description), imageReferences: []};
+}
+
+/** Without layout tags, `html` is typed text with a link or emphasis, whose lines count. */
+function preserveLineBreaks(html: string): string {
+  return LAYOUT_TAG.test(html)
+    ? html
+    : html.replace(TAGS_AND_LINE_BREAKS, token =>
+        token === '\n' ? '<br>' : token,
+      );
 }
 
 function parseHtml(html: string): HtmlContent {

@@ -58,20 +58,24 @@ export interface ColumnChoice {
   fields: (FieldName | null)[];
 }
 
+export interface ColumnPreview {
+  /** The first three rows of the table, padded to equal length. */
+  previewRows: string[][];
+  /** The user's earlier choice, or else the detected one. */
+  suggestedChoice: ColumnChoice;
+}
+
 interface FileContents {
   format: ImportFormat;
   skippedItems: SkippedItem[];
   /** Archive entries that a KML file links to. Links can form a cycle. */
   linkedPaths: string[];
+  /** Present for a CSV in which some columns could hold positions. */
+  columnPreview?: ColumnPreview;
 }
 
 export type ImportFailure =
-  | {
-      kind: 'ambiguousColumns';
-      /** The first three rows of the table, padded to equal length. */
-      previewRows: string[][];
-      suggestedChoice: ColumnChoice;
-    }
+  | ({kind: 'ambiguousColumns'} & ColumnPreview)
   | {kind: 'unknownFormat'}
   | {
       kind: 'malformed';

@@ -1,9 +1,10 @@
 export {partitionDuplicates} from './duplicates';
-export type {FieldName} from './fieldNames';
+export {type FieldName, countAxisFields} from './fieldNames';
 export {MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ITEMS} from './importLimits';
 export type {
   Adjustment,
   ColumnChoice,
+  ColumnPreview,
   ImportFailure,
   ImportFileResult,
   ImportFormat,
@@ -12,5 +13,5 @@ export type {
   SkipReason,
   SkippedItem,
 } from './importResult';
-export {parseImportFile} from './parseImportFile';
+export {type ParseOptions, parseImportFile} from './parseImportFile';
 export {ZIP_SIGNATURE, hasZipSignature} from './zipSignature';

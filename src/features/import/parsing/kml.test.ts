@@ -194,3 +194,45 @@ describe('a file without points', () => {
     });
   });
 });
+
+it.each(['11,5,47,1,0', ',47.1,0', '11.5,n/a,0'])(
+  'skips the malformed coordinates %j',
+  coordinates => {
+    const result = parseKml(
+      `<Placemark><Point><coordinates>${coordinates}</coordinates></Point></Placemark>`,
+    );
+
+    expect(result).toMatchObject({skippedItems: [{reason: 'invalidPosition'}]});
+  },
+);
+
+it('accepts an undeclared gx prefix', () => {
+  expect(
+    parsePlacemark('<gx:balloonVisibility>1</gx:balloonVisibility>')?.title,
+  ).toBe('A');
+});
+
+it('keeps the lines and links of an unescaped HTML description', () => {
+  const marker = parsePlacemark(
+    '<description>Open late<br/><a href="https://example.org">Menu</a></description>',
+  );
+
+  expect(marker?.note).toBe('Open late\nMenu (https://example.org)');
+});
+
+it('turns a nested Document into a tag', () => {
+  const result = parseKml(
+    `<name>Trip</name><Document><name>Day 1</name><Placemark>${POINT}</Placemark></Document>`,
+  );
+
+  expect(getMarkers(result)[0]?.tags).toEqual(['Day 1']);
+});
+
+it('names the map after a root Folder', () => {
+  const result = parseText(
+    'doc.kml',
+    `<kml><Folder><name>Trip</name><Placemark>${POINT}</Placemark></Folder></kml>`,
+  );
+
+  expect(getMaps(result)[0]?.name).toBe('Trip');
+});

@@ -5,10 +5,10 @@ import {KML_MAP_DATA_NAMES} from '@/features/export/formats/fileIdentifiers';
 
 import {resolveArchivePath} from './archivePath';
 import {findPaletteColor} from './colors';
-import {readGeometry} from './geometry';
 import {parseDescription} from './html';
 import {readObject} from './json';
 import {readExtendedData, readPlacemark} from './kmlPlacemark';
+import {readKmlPosition} from './kmlPosition';
 import {createStyleColorReader} from './kmlStyle';
 import type {SourceFile, SourceItem} from './sourceFile';
 import {
@@ -33,7 +33,7 @@ export function readKml(text: string, fileName: string): SourceFile {
   const document = parseUnprefixedXml(text);
   const [root = document] = findChildren(document, 'kml');
   const {isOwnExport, ...mapFields} = readMapFields(
-    findChildren(root, 'Document')[0],
+    findChildren(root, 'Document')[0] ?? findChildren(root, 'Folder')[0],
   );
   // togeojson yields one feature per Placemark, in document order, before any other feature.
   const features = kmlGen(document);
@@ -46,7 +46,7 @@ export function readKml(text: string, fileName: string): SourceFile {
       const feature = readObject(features.next().value);
       items.push(
         readPlacemark(element, {
-          geometry: readGeometry(feature.geometry),
+          geometry: readKmlPosition(element, feature.geometry),
           styleColor: readStyleColor(readObject(feature.properties)),
           layerNames,
           isOwnExport,
@@ -97,7 +97,7 @@ function readMapFields(container: Element | undefined) {
   };
 }
 
-/** Visits the descendants of `parent` in document order, with the names of their folders. */
+/** Visits the descendants of `parent` in document order, with the names of their layers. */
 function visitElements(
   parent: Node,
   layerNames: string[],
@@ -106,9 +106,18 @@ function visitElements(
   for (let node = parent.firstChild; node; node = node.nextSibling) {
     if (node instanceof Element) {
       visit(node, layerNames);
-      const name = node.tagName === 'Folder' ? getChildText(node, 'name') : '';
-      const isLayer = name !== '' && !DEFAULT_LAYER_NAME.test(name);
-      visitElements(node, isLayer ? [...layerNames, name] : layerNames, visit);
+      const name = isLayer(node) ? getChildText(node, 'name') : '';
+      const isNamed = name !== '' && !DEFAULT_LAYER_NAME.test(name);
+      visitElements(node, isNamed ? [...layerNames, name] : layerNames, visit);
     }
   }
+}
+
+/** GDAL and Google Earth also write a layer as a nested Document. */
+function isLayer({tagName, parentNode}: Element): boolean {
+  return (
+    tagName === 'Folder' ||
+    (tagName === 'Document' &&
+      ['Document', 'Folder'].includes(parentNode?.nodeName ?? ''))
+  );
 }

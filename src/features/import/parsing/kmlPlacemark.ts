@@ -8,6 +8,7 @@ import {
   findChildren,
   findDescendants,
   getChildText,
+  getMarkup,
   getText,
   indexChildren,
 } from './xml';
@@ -31,7 +32,7 @@ export function readPlacemark(
   const children = indexChildren(placemark);
   const extendedData = children.get('ExtendedData');
   const {text, imageReferences} = parseDescription(
-    getText(children.get('description') ?? children.get('Snippet')),
+    getMarkup(children.get('description') ?? children.get('Snippet')),
   );
 
   const entries: LabeledValue[] = [];

@@ -26,6 +26,23 @@ it.each([
 });
 
 it.each([
+  ['windows-1250', '\xa3\xf3d\x9f', 'Łódź'],
+  ['windows-1251', '\xcc\xee\xf1\xf2', 'Мост'],
+  ['shift_jis', '\x93\x8c\x8b\x9e', '東京'],
+  ['gbk', '\xb1\xb1\xbe\xa9', '北京'],
+  ['big5', '\xa5\x78\xa5\x5f', '台北'],
+  ['euc-kr', '\xbc\xad\xbf\xef', '서울'],
+])('decodes %s when it is chosen', (encoding, titleBytes, expectedTitle) => {
+  const bytes = Buffer.from(`name,lat,lon\n${titleBytes},1,2`, 'latin1');
+
+  const result = parseImportFile('list.csv', Uint8Array.from(bytes), {
+    encoding,
+  });
+
+  expect(getMarkers(result)[0]?.title).toBe(expectedTitle);
+});
+
+it.each([
   ['my-maps.kml', 'kml'],
   ['osmand.gpx', 'gpx'],
   ['mapstr.geojson', 'geojson'],

@@ -23,15 +23,21 @@ const BINARY_SAMPLE_LENGTH = 1000;
 /** Database exports can hold a stray NUL character. */
 const MAX_TEXT_NUL_COUNT = 5;
 
+/** The user's corrections to what is otherwise detected. */
+export interface ParseOptions {
+  columnChoice?: ColumnChoice;
+  /** A WHATWG encoding label, such as "windows-1251". */
+  encoding?: string;
+}
+
 /**
  * Reads KML, GPX, GeoJSON or CSV, identified by content. For an entry of an
  * archive, `fileName` is its path there, against which links and images resolve.
- * `columnChoice` answers an earlier `ambiguousColumns` result.
  */
 export function parseImportFile(
   fileName: string,
   bytes: Uint8Array,
-  columnChoice?: ColumnChoice,
+  {columnChoice, encoding}: ParseOptions = {},
 ): ImportFileResult {
   if (hasZipSignature(bytes)) {
     return {kind: 'archive'};
@@ -39,7 +45,7 @@ export function parseImportFile(
   if (bytes.length > MAX_IMPORT_FILE_BYTES) {
     return {kind: 'tooLarge', limitName: 'bytes'};
   }
-  const text = removeCodeFence(decodeText(bytes));
+  const text = removeCodeFence(decodeText(bytes, encoding));
   const format = detectFormat(text, fileName);
   if (format === null) {
     return {kind: 'unknownFormat'};

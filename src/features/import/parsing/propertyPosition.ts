@@ -1,6 +1,9 @@
-import {parseCoordinateInput} from '@/models/coordinateInput';
+import {
+  parseCoordinateInput,
+  parseCoordinateText,
+} from '@/models/coordinateInput';
 
-import type {FieldName} from './fieldNames';
+import {type FieldName, isLongitudeFirst} from './fieldNames';
 import {parseWkt, readCoordinate} from './geometry';
 import {type Property, findProperty} from './property';
 import type {SourcePosition} from './sourceFile';
@@ -29,7 +32,7 @@ export function findPropertyPosition(properties: Property[]): PropertyPosition {
   const candidates = POSITION_TEXT_FIELDS.flatMap(field =>
     properties.filter(property => property.field === field),
   ).map(property => ({
-    position: parsePositionText(property.value),
+    position: parsePositionProperty(property),
     // A web link also leads to reviews and opening hours.
     sources: /^https?:/i.test(property.value) ? [] : [property],
   }));
@@ -37,6 +40,13 @@ export function findPropertyPosition(properties: Property[]): PropertyPosition {
     candidates.find(({position}) => typeof position !== 'string') ??
     candidates.find(({position}) => position !== 'noPosition');
   return bestCandidate ?? {position: 'noPosition', sources: []};
+}
+
+function parsePositionProperty({label, value}: Property): SourcePosition {
+  const coordinate = isLongitudeFirst(label)
+    ? parseCoordinateText(value, 'longitude')
+    : null;
+  return coordinate === null ? parsePositionText(value) : [coordinate];
 }
 
 export function parsePositionText(text: string): SourcePosition {

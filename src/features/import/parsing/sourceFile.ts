@@ -1,6 +1,6 @@
 import type {Coordinate} from '@/models/coordinate';
 
-import type {SkipReason} from './importResult';
+import type {ColumnPreview, SkipReason} from './importResult';
 
 /** One or more unvalidated points, or the reason why an item has none. */
 export type SourcePosition = Coordinate[] | SkipReason;
@@ -32,4 +32,5 @@ export interface SourceFile {
   /** A palette color. */
   color?: string | null;
   linkedPaths?: string[];
+  columnPreview?: ColumnPreview;
 }

@@ -1,9 +1,23 @@
-import {DOMParser, type Document, Element, type Node} from '@xmldom/xmldom';
+import {
+  DOMParser,
+  type Document,
+  Element,
+  type Node,
+  Text,
+} from '@xmldom/xmldom';
+
+/** Exporters and hand edits use these prefixes without declaring them, which xmldom rejects. */
+const IMPLICIT_NAMESPACES = Object.fromEntries(
+  ['atom', 'gpxx', 'gx', 'kml', 'mwm', 'osmand', 'xsi'].map(prefix => [
+    prefix,
+    `urn:undeclared:${prefix}`,
+  ]),
+);
 
 /** Throws ParseError if the structure of `text` is broken. */
 export function parseXml(text: string): Document {
   // xmldom recovers from errors such as a bare "&". Without a handler it also logs them.
-  const parser = new DOMParser({onError: () => {}});
+  const parser = new DOMParser({onError: () => {}, xmlns: IMPLICIT_NAMESPACES});
   return parser.parseFromString(text.trim(), 'text/xml');
 }
 
@@ -45,6 +59,19 @@ export function indexChildren(
 
 export function getText(element: Element | undefined): string {
   return element?.textContent?.trim() ?? '';
+}
+
+/** Like `getText`, but keeps the tags of HTML that is neither escaped nor in CDATA. */
+export function getMarkup(element: Element | undefined): string {
+  let markup = '';
+  for (let node = element?.firstChild; node; node = node.nextSibling) {
+    if (node instanceof Element) {
+      markup += node.toString();
+    } else if (node instanceof Text) {
+      markup += node.data;
+    }
+  }
+  return markup.trim();
 }
 
 export function getChildText(

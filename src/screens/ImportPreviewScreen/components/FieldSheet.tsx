@@ -1,11 +1,9 @@
-import {View} from 'react-native';
-
 import {AppText} from '@/components/AppText';
-import {Chip} from '@/components/Chip';
 import {Sheet} from '@/components/Sheet';
 import type {FieldName} from '@/features/import/parsing';
 
 import {FIELD_LABELS} from '../fieldLabels';
+import {ChoiceChips} from './ChoiceChips';
 import type {Column} from './ColumnRow';
 
 interface FieldSheetProps {
@@ -21,16 +19,11 @@ export function FieldSheet({column, onSelect, onClose}: FieldSheetProps) {
         {column.sampleCells.filter(Boolean).join(' · ') ||
           'Its first rows are empty.'}
       </AppText>
-      <View className="flex-row flex-wrap gap-x-2">
-        {[...FIELD_LABELS].map(([field, label]) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={field === column.field}
-            onPress={() => onSelect(field)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        labels={FIELD_LABELS}
+        selectedValue={column.field}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

@@ -48,6 +48,19 @@ export function ReadErrorState({error, onRetry}: ReadErrorStateProps) {
   );
 }
 
+export function WrongEncodingState({onReset}: {onReset: () => void}) {
+  return (
+    <ImportLayout>
+      <StatusPanel
+        illustration={<IconDisc glyph={FileX} tone="warning" />}
+        title="That language doesn’t fit"
+        message="Pinfolio can’t read the file that way."
+        action={{label: 'Use Automatic', onPress: onReset}}
+      />
+    </ImportLayout>
+  );
+}
+
 export function RefusedState({failure}: {failure: SourceFailure}) {
   const navigation = useNavigation();
   const pickAnotherFile = usePickImportFile('replace');

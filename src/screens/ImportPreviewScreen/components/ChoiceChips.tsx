@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+
+import {Chip} from '@/components/Chip';
+
+interface ChoiceChipsProps<Value> {
+  labels: ReadonlyMap<Value, string>;
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function ChoiceChips<Value>({
+  labels,
+  selectedValue,
+  onSelect,
+}: ChoiceChipsProps<Value>) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {[...labels].map(([value, label]) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+/** The code pages in which Excel saves CSV, by WHATWG label. Undefined selects detection. */
+export const ENCODING_LABELS = new Map<string | undefined, string>([
+  [undefined, 'Automatic'],
+  ['windows-1252', 'Western European'],
+  ['macintosh', 'Western (Mac)'],
+  ['windows-1250', 'Central European'],
+  ['windows-1257', 'Baltic'],
+  ['windows-1251', 'Cyrillic'],
+  ['windows-1253', 'Greek'],
+  ['windows-1254', 'Turkish'],
+  ['windows-1255', 'Hebrew'],
+  ['windows-1256', 'Arabic'],
+  ['windows-874', 'Thai'],
+  ['windows-1258', 'Vietnamese'],
+  ['shift_jis', 'Japanese'],
+  ['euc-kr', 'Korean'],
+  ['gbk', 'Simplified Chinese'],
+  ['big5', 'Traditional Chinese'],
+  ['utf-8', 'Unicode'],
+]);
