@@ -3,6 +3,8 @@ import type {DatabaseService} from '@/services/DatabaseService';
 import {type Database, createDatabase} from './database';
 import {MIGRATIONS, type Migration} from './migrations';
 
+const BUSY_TIMEOUT_MS = 5000;
+
 /**
  * Opens the database and applies its pending migrations. On any failure it
  * closes the connection and rejects; it never deletes or recreates the file.
@@ -13,6 +15,8 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await databaseService.openConnection();
   try {
+    // When Android recreates the activity, the previous connection may still be closing.
+    await connection.execute(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
     const [versionRow] = await connection.execute('PRAGMA user_version');
     const version = Number(versionRow?.user_version);
     if (!Number.isInteger(version) || version > migrations.length) {
@@ -25,6 +29,9 @@ export async function openDatabase(
     await connection.execute('PRAGMA journal_mode = WAL');
     // Image files are deleted after a commit, so a power cut must not undo one.
     await connection.execute('PRAGMA synchronous = FULL');
+    // A statement that changes over 64 KB otherwise needs a temporary file, and
+    // on Android none of SQLite's default directories for one is writable.
+    await connection.execute('PRAGMA temp_store = MEMORY');
 
     const database = createDatabase(connection);
     for (const [index, migration] of migrations.entries()) {
