@@ -39,6 +39,9 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   ŧ: 't',
   ı: 'i',
   ς: 'σ',
+  // Persian and Arabic keyboards type yeh and kaf as different code points.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
   '‘': "'",
   '’': "'",
   '\u02bb': "'",
