@@ -1,9 +1,4 @@
-import {
-  type UseMutationResult,
-  type UseQueryResult,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
+import {type UseQueryResult, useQuery} from '@tanstack/react-query';
 
 import {countMapBookImages} from '@/database/imageRepository';
 import {findMapBook, listMapBooks} from '@/database/mapBookRepository';
@@ -17,10 +12,9 @@ import type {Coordinate} from '@/models/coordinate';
 import type {MapBook, MapBookSummary} from '@/models/mapBook';
 import type {MapBookFields} from '@/models/mapBookForm';
 
-import {useDatabase, useNotebook} from './DatabaseProvider';
+import {useDatabase} from './DatabaseProvider';
 import {type NotebookMutation, useNotebookMutation} from './notebook';
 import {queryKeys} from './queryKeys';
-import {useInvalidateQueries} from './useInvalidateQueries';
 
 /** Every map, most recently updated first. */
 export function useMapBooks(): UseQueryResult<MapBookSummary[]> {
@@ -59,31 +53,18 @@ export function useMarkerCoordinates(
   });
 }
 
-export function useCreateMapBook(): UseMutationResult<
-  MapBook,
-  Error,
-  MapBookFields
-> {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: fields => createMapBook(notebook, fields),
-    onSuccess: () => invalidateQueries([queryKeys.aggregates]),
-  });
+export function useCreateMapBook(): NotebookMutation<MapBookFields, MapBook> {
+  return useNotebookMutation(createMapBook, () => [queryKeys.aggregates]);
 }
 
-export function useUpdateMapBook(): UseMutationResult<
-  void,
-  Error,
-  {mapId: string; fields: MapBookFields}
-> {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: ({mapId, fields}) => updateMapBook(notebook, mapId, fields),
-    onSuccess: (_result, {mapId}) =>
-      invalidateQueries([queryKeys.aggregates, queryKeys.mapBook(mapId)]),
-  });
+export function useUpdateMapBook(): NotebookMutation<{
+  mapId: string;
+  fields: MapBookFields;
+}> {
+  return useNotebookMutation(
+    (notebook, {mapId, fields}) => updateMapBook(notebook, mapId, fields),
+    ({mapId}) => [queryKeys.aggregates, queryKeys.mapBook(mapId)],
+  );
 }
 
 export function useDeleteMapBook(): NotebookMutation<string> {

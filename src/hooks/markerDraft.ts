@@ -20,9 +20,9 @@ export function useMarkerDraft(): UseQueryResult<MarkerDraft | null> {
 }
 
 export function useSaveMarkerDraft(): NotebookMutation<MarkerDraft> {
-  return useNotebookMutation(saveMarkerDraft, [queryKeys.markerDraft]);
+  return useNotebookMutation(saveMarkerDraft, () => [queryKeys.markerDraft]);
 }
 
 export function useClearMarkerDraft(): NotebookMutation<void> {
-  return useNotebookMutation(clearMarkerDraft, [queryKeys.markerDraft]);
+  return useNotebookMutation(clearMarkerDraft, () => [queryKeys.markerDraft]);
 }

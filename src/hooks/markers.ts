@@ -1,8 +1,6 @@
 import {
   type QueryKey,
-  type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 
@@ -13,9 +11,9 @@ import type {Marker, MarkerWithImages} from '@/models/marker';
 import type {MarkerFields} from '@/models/markerForm';
 import type {Tag} from '@/models/tag';
 
-import {useDatabase, useNotebook} from './DatabaseProvider';
+import {useDatabase} from './DatabaseProvider';
+import {type NotebookMutation, useNotebookMutation} from './notebook';
 import {queryKeys} from './queryKeys';
-import {useInvalidateQueries} from './useInvalidateQueries';
 
 /** The markers of a map, newest first. */
 export function useMarkers(mapId: string): UseQueryResult<Marker[]> {
@@ -46,34 +44,25 @@ export function useTags(): UseQueryResult<Tag[]> {
 }
 
 /** The mutation resolves with the new marker's id. */
-export function useCreateMarker(): UseMutationResult<
-  string,
-  Error,
-  {mapId: string; fields: MarkerFields}
+export function useCreateMarker(): NotebookMutation<
+  {mapId: string; fields: MarkerFields},
+  string
 > {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: ({mapId, fields}) => createMarker(notebook, mapId, fields),
-    onSuccess: (markerId, {mapId}) =>
-      invalidateQueries(getAffectedQueryKeys(mapId, markerId)),
-  });
+  return useNotebookMutation(
+    (notebook, {mapId, fields}) => createMarker(notebook, mapId, fields),
+    ({mapId}, markerId) => getAffectedQueryKeys(mapId, markerId),
+  );
 }
 
 /** The mutation resolves with the id of the marker's map. */
-export function useUpdateMarker(): UseMutationResult<
-  string,
-  Error,
-  {markerId: string; fields: MarkerFields}
+export function useUpdateMarker(): NotebookMutation<
+  {markerId: string; fields: MarkerFields},
+  string
 > {
-  const notebook = useNotebook();
-  const invalidateQueries = useInvalidateQueries();
-  return useMutation({
-    mutationFn: ({markerId, fields}) =>
-      updateMarker(notebook, markerId, fields),
-    onSuccess: (mapId, {markerId}) =>
-      invalidateQueries(getAffectedQueryKeys(mapId, markerId)),
-  });
+  return useNotebookMutation(
+    (notebook, {markerId, fields}) => updateMarker(notebook, markerId, fields),
+    ({markerId}, mapId) => getAffectedQueryKeys(mapId, markerId),
+  );
 }
 
 function getAffectedQueryKeys(mapId: string, markerId: string): QueryKey[] {

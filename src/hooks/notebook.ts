@@ -17,8 +17,8 @@ import {useInvalidateQueries} from './useInvalidateQueries';
 /** Includes the preferences, because deleting a map can clear `lastMapId`. */
 const NOTEBOOK_QUERY_KEYS = [queryKeys.notebook, queryKeys.preferences];
 
-export type NotebookMutation<Variables> = UseMutationResult<
-  void,
+export type NotebookMutation<Variables, Result = void> = UseMutationResult<
+  Result,
   Error,
   Variables
 >;
@@ -37,15 +37,17 @@ export function useRefreshNotebook(): () => void {
   return () => invalidateQueries(NOTEBOOK_QUERY_KEYS);
 }
 
-/** Runs `write`, and then refreshes `affectedKeys`: by default, every notebook query. */
-export function useNotebookMutation<Variables>(
-  write: (notebook: Notebook, variables: Variables) => Promise<void>,
-  affectedKeys: QueryKey[] = NOTEBOOK_QUERY_KEYS,
-): NotebookMutation<Variables> {
+/** Runs `write`, and then refreshes the affected queries: by default, all of the notebook's. */
+export function useNotebookMutation<Variables, Result>(
+  write: (notebook: Notebook, variables: Variables) => Promise<Result>,
+  getAffectedKeys: (variables: Variables, result: Result) => QueryKey[] = () =>
+    NOTEBOOK_QUERY_KEYS,
+): NotebookMutation<Variables, Result> {
   const notebook = useNotebook();
   const invalidateQueries = useInvalidateQueries();
   return useMutation({
     mutationFn: variables => write(notebook, variables),
-    onSuccess: () => invalidateQueries(affectedKeys),
+    onSuccess: (result, variables) =>
+      invalidateQueries(getAffectedKeys(variables, result)),
   });
 }

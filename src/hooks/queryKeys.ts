@@ -29,11 +29,7 @@ export const queryKeys = {
     ...queryKeys.mapBook(mapId),
     'imageCount',
   ],
-  markerDetails: [...NOTEBOOK, 'marker'],
-  marker: (markerId: string): string[] => [
-    ...queryKeys.markerDetails,
-    markerId,
-  ],
+  marker: (markerId: string): string[] => [...NOTEBOOK, 'marker', markerId],
   markerDraft: [...NOTEBOOK, 'markerDraft'],
   preferences: ['database', 'preferences'],
   session: ['database', 'session'],
