@@ -58,6 +58,14 @@ async function dragPointer(
   await dispatchStep('mouseReleased', DRAG_STEP_COUNT);
 }
 
+test('the Name field of a new map has the focus', async ({app, page}) => {
+  await app.open();
+
+  await getButton(page, 'Create a map').click();
+
+  await expect(getField(page, 'Name')).toBeFocused();
+});
+
 test('a new marker is complete after a restart', async ({app, page}) => {
   await app.open();
   await createMapWithMarker(app, page);

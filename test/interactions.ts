@@ -7,6 +7,15 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   );
 }
 
+/** Delivers both presses before React renders the result of the first. */
+export async function doublePressButton(name: string): Promise<void> {
+  const {props} = await screen.findByRole('button', {name, disabled: false});
+  await act(() => {
+    props.onClick({});
+    props.onClick({});
+  });
+}
+
 export async function pressCheckbox(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole('checkbox', {name}));
 }

@@ -31,17 +31,24 @@ export function ConfirmSheet({
   onCancel,
   children,
 }: ConfirmSheetProps) {
+  // Closing would suggest that the running action was cancelled.
+  function requestCancel() {
+    if (!isBusy) {
+      onCancel();
+    }
+  }
+
   return (
     <Sheet
       title={title}
-      onDismiss={onCancel}
+      onDismiss={requestCancel}
       footer={
         <ButtonPair
           secondary={
             <Button
               variant="secondary"
               label={cancelLabel}
-              onPress={onCancel}
+              onPress={requestCancel}
             />
           }
           primary={

@@ -1,9 +1,10 @@
-import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect, useEffectEvent} from 'react';
-import {BackHandler} from 'react-native';
+import {useSetAtom} from 'jotai';
+import {useContext, useEffect} from 'react';
 
-import {IsCoveredContext} from './IsCoveredContext';
+import {toastAtom} from '@/atoms/toast';
+
 import {OverlayContext} from './OverlayContext';
+import {useBackButton} from './useBackButton';
 
 /**
  * Makes the calling component modal while it is mounted: Android Back calls
@@ -11,27 +12,13 @@ import {OverlayContext} from './OverlayContext';
  */
 export function useOverlay(onDismiss: () => void): void {
   const registerOverlay = useContext(OverlayContext);
-  const navigation = useContext(NavigationContext);
-  const isCovered = useContext(IsCoveredContext);
+  const setToast = useSetAtom(toastAtom);
   if (registerOverlay === null) {
     throw new Error("useOverlay must be rendered in a Screen's overlay prop");
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    const isBelowAnotherScreen = navigation?.isFocused() === false;
-    if (isBelowAnotherScreen || isCovered) {
-      return false;
-    }
-    onDismiss();
-    return true;
-  });
-
+  useBackButton(onDismiss);
   useEffect(() => registerOverlay(), [registerOverlay]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  // An earlier toast would cover the overlay's content.
+  useEffect(() => setToast(null), [setToast]);
 }

@@ -9,7 +9,7 @@ import {
   useReducedMotion,
 } from 'react-native-reanimated';
 
-const TRANSITION_DURATION_MS = 240;
+export const TRANSITION_DURATION_MS = 240;
 
 type Transition = Pick<
   ComponentProps<typeof Animated.View>,

@@ -1,9 +1,10 @@
-import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useDeleteMarkers} from '@/hooks/markerSelection';
 import {useUndoToast} from '@/hooks/useUndoToast';
 import {RETENTION_DAYS} from '@/models/deletedItem';
 import {formatCount} from '@/models/formatting';
 import type {Marker} from '@/models/marker';
+
+import {SubmitSheet} from './SubmitSheet';
 
 interface DeleteMarkersSheetProps {
   markers: Marker[];
@@ -20,29 +21,24 @@ export function DeleteMarkersSheet({
   const {showMarkerDeletion} = useUndoToast();
   const isSingle = markers.length === 1;
 
-  function confirmDelete() {
+  async function confirmDelete() {
     const markerIds = markers.map(({id}) => id);
-    deleteMarkers.mutate(markerIds, {
-      onSuccess: () => {
-        showMarkerDeletion(markerIds);
-        onDeleted();
-      },
-    });
+    await deleteMarkers.mutateAsync(markerIds);
+    showMarkerDeletion(markerIds);
+    onDeleted();
   }
 
   return (
-    <ConfirmSheet
+    <SubmitSheet
       title={formatTitle(markers)}
       message={`You can restore ${isSingle ? 'it' : 'them'} for ${RETENTION_DAYS} days.`}
-      confirmLabel="Delete"
-      isBusy={deleteMarkers.isPending}
-      errorMessage={
-        deleteMarkers.isError
-          ? `Couldn’t delete ${isSingle ? 'this marker' : 'these markers'}. Try again.`
-          : undefined
+      submitLabel="Delete"
+      submitVariant="destructive"
+      getErrorMessage={() =>
+        `Couldn’t delete ${isSingle ? 'this marker' : 'these markers'}. Try again.`
       }
-      onConfirm={confirmDelete}
-      onCancel={onCancel}
+      onSubmit={confirmDelete}
+      onClose={onCancel}
     />
   );
 }

@@ -29,7 +29,6 @@ interface MapPickerSheetProps {
 
 /** Selects the destination of markers: an existing map or a new one. */
 export function MapPickerSheet({
-  message,
   excludedMapId,
   onSubmit,
   ...sheetProps
@@ -62,9 +61,6 @@ export function MapPickerSheet({
       {...sheetProps}
       isSubmitDisabled={selectedMapBook === undefined}
       onSubmit={async () => selectedMapBook && onSubmit(selectedMapBook)}>
-      {message !== undefined && (
-        <AppText color="textSecondary">{message}</AppText>
-      )}
       {isError && (
         <Banner
           tone="error"

@@ -1,5 +1,6 @@
 import {type ReactNode, useState} from 'react';
 
+import {AppText} from '@/components/AppText';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {ButtonPair} from '@/components/ButtonPair';
@@ -11,7 +12,10 @@ import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 interface SubmitSheetProps {
   title: string;
   titleAccessory?: ReactNode;
+  /** Precedes `children`. */
+  message?: string;
   submitLabel: string;
+  submitVariant?: 'primary' | 'destructive';
   isSubmitDisabled?: boolean;
   /** Makes the sheet ask before it closes. */
   hasUnsavedInput?: boolean;
@@ -19,17 +23,20 @@ interface SubmitSheetProps {
   getErrorMessage?: (error: unknown) => string;
   onSubmit: () => Promise<void>;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A sheet with Cancel and a submit button. It stays open while `onSubmit` is pending. */
 export function SubmitSheet({
+  message,
   submitLabel,
+  submitVariant,
   isSubmitDisabled,
   hasUnsavedInput = false,
   getErrorMessage = getWriteErrorMessage,
   onSubmit,
   onClose,
+  children,
   ...sheetProps
 }: SubmitSheetProps) {
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -86,6 +93,7 @@ export function SubmitSheet({
             }
             primary={
               <Button
+                variant={submitVariant}
                 label={submitLabel}
                 isBusy={isSubmitting}
                 isDisabled={isSubmitDisabled}
@@ -94,7 +102,11 @@ export function SubmitSheet({
             }
           />
         </>
-      }
-    />
+      }>
+      {message !== undefined && (
+        <AppText color="textSecondary">{message}</AppText>
+      )}
+      {children}
+    </Sheet>
   );
 }

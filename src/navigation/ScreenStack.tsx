@@ -17,6 +17,8 @@ import {SignInScreen} from '@/screens/SignInScreen';
 import {StreetViewScreen} from '@/screens/StreetViewScreen';
 import {TagsScreen} from '@/screens/TagsScreen';
 
+import {isBackFromClosedScreen} from './navigationState';
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 /** Every screen is a card, because an iOS modal would draw above the app's own overlays. */
@@ -31,7 +33,17 @@ export function ScreenStack() {
         animationDuration: 280,
         // A full-width back swipe would compete with panning a map or a photo.
         fullScreenGestureEnabled: false,
-      }}>
+      }}
+      screenListeners={({navigation}) => ({
+        // The second tap of a double tap on Back comes from a closed screen, and would close the next one too.
+        beforeRemove: event => {
+          if (
+            isBackFromClosedScreen(event.data.action, navigation.getState())
+          ) {
+            event.preventDefault();
+          }
+        },
+      })}>
       <Stack.Screen name="MapList" component={MapListScreen} />
       <Stack.Screen name="MapView" component={MapViewScreen} />
       <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />

@@ -1,4 +1,8 @@
-import type {InitialState, NavigationState} from '@react-navigation/native';
+import type {
+  InitialState,
+  NavigationAction,
+  NavigationState,
+} from '@react-navigation/native';
 
 import type {MarkerDraft} from '@/models/markerDraft';
 import type {RouteParams} from '@/routes/routes';
@@ -42,4 +46,15 @@ export function findOpenMapId(
   const route = state?.routes.filter(({name}) => name === 'MapView').at(-1);
   const params = route?.params as RouteParams['MapView'] | undefined;
   return params?.mapId ?? null;
+}
+
+export function isBackFromClosedScreen(
+  {type, source}: NavigationAction,
+  {routes}: NavigationState,
+): boolean {
+  return (
+    type === 'GO_BACK' &&
+    source !== undefined &&
+    !routes.some(({key}) => key === source)
+  );
 }

@@ -1,8 +1,8 @@
-import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {useDeleteMapBook, useMapBookImageCount} from '@/hooks/mapBooks';
 import {useUndoToast} from '@/hooks/useUndoToast';
 import type {MapBookSummary} from '@/models/mapBook';
 
+import {SubmitSheet} from '../SubmitSheet';
 import {getDeleteWarning} from './messages';
 
 interface DeleteMapSheetProps {
@@ -20,28 +20,21 @@ export function DeleteMapSheet({
   const deleteMapBook = useDeleteMapBook();
   const {showMapBookDeletion} = useUndoToast();
 
-  function confirmDelete() {
-    deleteMapBook.mutate(mapBook.id, {
-      onSuccess: () => {
-        showMapBookDeletion(mapBook.id);
-        onDeleted();
-      },
-    });
+  async function confirmDelete() {
+    await deleteMapBook.mutateAsync(mapBook.id);
+    showMapBookDeletion(mapBook.id);
+    onDeleted();
   }
 
   return (
-    <ConfirmSheet
+    <SubmitSheet
       title={`Delete “${mapBook.name}”?`}
       message={getDeleteWarning(mapBook.markerCount, imageCount)}
-      confirmLabel="Delete"
-      isBusy={deleteMapBook.isPending}
-      errorMessage={
-        deleteMapBook.isError
-          ? 'Couldn’t delete this map. Try again.'
-          : undefined
-      }
-      onConfirm={confirmDelete}
-      onCancel={onCancel}
+      submitLabel="Delete"
+      submitVariant="destructive"
+      getErrorMessage={() => 'Couldn’t delete this map. Try again.'}
+      onSubmit={confirmDelete}
+      onClose={onCancel}
     />
   );
 }

@@ -48,7 +48,7 @@ export function EditMapSheet({mapBook, onDeleted, onClose}: EditMapSheetProps) {
       }}
       onClose={onClose}
       extraAction={
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="-mt-3 flex-row flex-wrap gap-x-2">
           <Button
             variant="text"
             size="compact"

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -7,6 +7,7 @@ import {AppText} from '@/components/AppText';
 import {ColorSwatches} from '@/components/ColorSwatches';
 import {FormTextField} from '@/components/FormTextField';
 import {MapTile} from '@/components/MapTile';
+import {TRANSITION_DURATION_MS} from '@/components/useSlideTransition';
 import type {Coordinate} from '@/models/coordinate';
 import {MAX_MAP_NAME_LENGTH, MAX_MAP_PURPOSE_LENGTH} from '@/models/limits';
 import {
@@ -42,12 +43,22 @@ export function MapFormSheet({
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: {isDirty},
   } = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(mapBookFormSchema),
   });
   const {field: colourField} = useController({control, name: 'colour'});
+  const isNewMap = initialValues.name === '';
+
+  // The field is off screen or invisible until the sheet has entered.
+  useEffect(() => {
+    if (isNewMap) {
+      const timer = setTimeout(() => setFocus('name'), TRANSITION_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isNewMap, setFocus]);
 
   if (replacementSheet) {
     return replacementSheet;
@@ -73,7 +84,6 @@ export function MapFormSheet({
         label="Name"
         placeholder="Weekend in Rome"
         lengthLimit={MAX_MAP_NAME_LENGTH}
-        autoFocus={initialValues.name === ''}
         enterKeyHint="done"
       />
       <FormTextField

@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
+  doublePressButton,
   fillField,
   installBackButton,
   pressButton,
@@ -38,9 +39,8 @@ it('stores the name, purpose and color', async () => {
 it('creates one map when Save is tapped twice before a render', async () => {
   const {services} = await openNewMapSheet();
   await fillField('Name', 'Rome');
-  const {onClick} = screen.getByRole('button', {name: 'Save'}).props;
 
-  await act(() => [onClick({}), onClick({})]);
+  await doublePressButton('Save');
   await screen.findByLabelText('Search Rome');
 
   expect(await readMapBooks(services)).toHaveLength(1);

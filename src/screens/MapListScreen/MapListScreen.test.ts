@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
-import {fillField, pressButton} from '../../../test/interactions';
+import {
+  fillField,
+  installBackButton,
+  pressButton,
+} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {
   failDatabaseStatements,
@@ -105,6 +109,16 @@ it('lists every map again after Clear search', async () => {
   await fillField(SEARCH_LABEL, 'xyz');
 
   await pressButton('Clear search');
+
+  expect(listCardLabels()).toHaveLength(2);
+});
+
+it('clears the search on Android Back', async () => {
+  const pressBackButton = installBackButton();
+  await openListWithTwoMaps();
+  await fillField(SEARCH_LABEL, 'xyz');
+
+  await pressBackButton();
 
   expect(listCardLabels()).toHaveLength(2);
 });

@@ -1,6 +1,10 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
-import {fillField, pressButton} from '../../../test/interactions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+} from '../../../test/interactions';
 import {openMapView, openMarkerDetail} from '../../../test/openScreens';
 import {failDatabaseStatements} from '../../../test/seed';
 
@@ -102,6 +106,35 @@ it('returns to the map without the deleted marker', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Add your first marker')).toBeOnTheScreen();
+});
+
+it('closes only the detail on a double tap of Back', async () => {
+  await openMarkerDetail();
+
+  await doublePressButton('Back');
+
+  expect(await screen.findByLabelText('Search Tokyo coffee')).toBeOnTheScreen();
+});
+
+it('offers Undo after a double tap of Delete', async () => {
+  await openMarkerDetail();
+  await pressButton('Delete marker');
+
+  await doublePressButton('Delete');
+
+  expect(await screen.findByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
+it('removes a toast when a sheet opens', async () => {
+  await openMarkerDetail();
+  await pressButton(/^Copy coordinates/);
+  await screen.findByText('Coordinates copied');
+
+  await pressButton('Delete marker');
+
+  expect(
+    screen.queryByText('Coordinates copied', {includeHiddenElements: true}),
+  ).not.toBeOnTheScreen();
 });
 
 it('reports a failed deletion', async () => {

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {
+  doublePressButton,
   fillField,
   installBackButton,
   pressButton,
@@ -89,6 +90,18 @@ it('leaves the marker unchanged on Discard', async () => {
   expect(await readMarkers(services, mapId)).toMatchObject([
     {title: 'Corner Roastery', imageCount: 1},
   ]);
+});
+
+it('closes only the editor on a double tap of Discard', async () => {
+  await openExistingMarkerEditor();
+  await fillField('Title', 'Renamed');
+  await pressButton('Close');
+
+  await doublePressButton('Discard');
+
+  expect(
+    await screen.findByRole('button', {name: 'Edit marker'}),
+  ).toBeOnTheScreen();
 });
 
 it('deletes imported files on Discard', async () => {

@@ -4,7 +4,11 @@ import {
   type FakeServices,
   createFakeServices,
 } from '../../../test/fakes/createFakeServices';
-import {pressButton, pressRadio} from '../../../test/interactions';
+import {
+  doublePressButton,
+  pressButton,
+  pressRadio,
+} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {
   failDatabaseStatements,
@@ -68,6 +72,16 @@ it('restores a marker with its images to its map', async () => {
   expect(await readMarkers(services, mapId)).toMatchObject([
     {title: 'Kiosk', imageCount: 2},
   ]);
+});
+
+it('reports no error after a double tap of Restore', async () => {
+  const {services} = await seedDeletedKiosk();
+  await openRecentlyDeleted(services);
+
+  await doublePressButton('Restore Kiosk');
+
+  await screen.findByText(EMPTY_TITLE);
+  expect(screen.queryByText(/no longer exists/)).not.toBeOnTheScreen();
 });
 
 it('restores a map with its markers', async () => {

@@ -1,6 +1,7 @@
 import {ErrorPanel} from '@/components/ErrorPanel';
 import {ListRowsSkeleton} from '@/components/ListRowsSkeleton';
 import {NoMatchPanel} from '@/components/NoMatchPanel';
+import {useBackButton} from '@/components/useBackButton';
 import {useNotebookSearch} from '@/hooks/search';
 
 import {SearchResultList} from '../components/SearchResultList';
@@ -22,6 +23,7 @@ export function SearchResultsSection({
     isError,
     refetch,
   } = useNotebookSearch(searchText);
+  useBackButton(onClearSearch);
 
   if (isPending) {
     return <ListRowsSkeleton />;

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {match} from 'ts-pattern';
 
 import {DeletedPanel} from '@/components/DeletedPanel';
 import {ErrorPanel} from '@/components/ErrorPanel';
@@ -24,6 +23,26 @@ export function EditorFallback({
 }: EditorFallbackProps) {
   const navigation = useNavigation();
 
+  function renderState() {
+    if (query.isError) {
+      return (
+        <ErrorPanel
+          title={`Couldn’t load this ${recordName}`}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    if (query.data === null) {
+      return (
+        <DeletedPanel
+          title={`This ${recordName} was deleted`}
+          action={{label: 'Back', onPress: navigation.goBack}}
+        />
+      );
+    }
+    return <FormSkeleton />;
+  }
+
   return (
     <Screen>
       <TopBar
@@ -31,22 +50,7 @@ export function EditorFallback({
         title={heading}
         onDismiss={navigation.goBack}
       />
-      {match({isError: query.isError, isDeleted: query.data === null})
-        .with({isError: true}, () => (
-          <ErrorPanel
-            title={`Couldn’t load this ${recordName}`}
-            onRetry={query.refetch}
-          />
-        ))
-        .with({isDeleted: true}, () => (
-          <DeletedPanel
-            title={`This ${recordName} was deleted`}
-            action={{label: 'Back', onPress: navigation.goBack}}
-          />
-        ))
-        .otherwise(() => (
-          <FormSkeleton />
-        ))}
+      {renderState()}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import type {FieldErrors} from 'react-hook-form';
 
+import {useSingleFlight} from '@/hooks/useSingleFlight';
 import type {MarkerFields} from '@/models/markerForm';
 
 import type {MarkerFormMethods} from './useMarkerForm';
@@ -30,8 +31,6 @@ export function useMarkerSubmit({
 }: MarkerSubmitOptions): MarkerSubmission {
   const [isSaved, setIsSaved] = useState(false);
   const [saveError, setSaveError] = useState<unknown>(null);
-  // A second press can arrive before the render that disables the button.
-  const isSubmittingRef = useRef(false);
 
   function reportFieldErrors(errors: FieldErrors) {
     onInvalid(Object.keys(errors));
@@ -51,20 +50,14 @@ export function useMarkerSubmit({
     }
   }
 
-  async function submitForm() {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
+  const submitForm = useSingleFlight(async () => {
     setSaveError(null);
     try {
       await form.handleSubmit(saveAfterImports, reportFieldErrors)();
     } catch (error) {
       setSaveError(error);
-    } finally {
-      isSubmittingRef.current = false;
     }
-  }
+  });
 
   return {
     isSubmitting: form.formState.isSubmitting,

@@ -1,10 +1,9 @@
-import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {
   usePurgeAllDeletedItems,
   usePurgeDeletedItem,
 } from '@/hooks/recentlyDeleted';
+import {SubmitSheet} from '@/modals/SubmitSheet';
 import type {DeletedItem} from '@/models/deletedItem';
-import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
 import {getItemName, getPurgeWarning} from '../messages';
 
@@ -14,17 +13,16 @@ interface PurgeItemSheetProps {
 }
 
 export function PurgeItemSheet({item, onClose}: PurgeItemSheetProps) {
-  const {mutate: purgeItem, isPending, error} = usePurgeDeletedItem();
+  const purgeItem = usePurgeDeletedItem();
 
   return (
-    <ConfirmSheet
+    <SubmitSheet
       title={`Delete “${getItemName(item)}” for good?`}
       message={getPurgeWarning([item])}
-      confirmLabel="Delete now"
-      isBusy={isPending}
-      errorMessage={error ? getWriteErrorMessage(error) : undefined}
-      onConfirm={() => purgeItem(item.id, {onSuccess: onClose})}
-      onCancel={onClose}
+      submitLabel="Delete now"
+      submitVariant="destructive"
+      onSubmit={() => purgeItem.mutateAsync(item.id).then(onClose)}
+      onClose={onClose}
     />
   );
 }
@@ -35,17 +33,16 @@ interface PurgeAllSheetProps {
 }
 
 export function PurgeAllSheet({items, onClose}: PurgeAllSheetProps) {
-  const {mutate: purgeAllItems, isPending, error} = usePurgeAllDeletedItems();
+  const purgeAllItems = usePurgeAllDeletedItems();
 
   return (
-    <ConfirmSheet
+    <SubmitSheet
       title="Delete everything here for good?"
       message={getPurgeWarning(items)}
-      confirmLabel="Delete all"
-      isBusy={isPending}
-      errorMessage={error ? getWriteErrorMessage(error) : undefined}
-      onConfirm={() => purgeAllItems(undefined, {onSuccess: onClose})}
-      onCancel={onClose}
+      submitLabel="Delete all"
+      submitVariant="destructive"
+      onSubmit={() => purgeAllItems.mutateAsync().then(onClose)}
+      onClose={onClose}
     />
   );
 }

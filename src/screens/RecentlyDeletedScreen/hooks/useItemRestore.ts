@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {useRestoreMapBook, useRestoreMarkers} from '@/hooks/recentlyDeleted';
 import {useShowToast} from '@/hooks/useShowToast';
+import {useSingleFlight} from '@/hooks/useSingleFlight';
 import type {DeletedItem} from '@/models/deletedItem';
 import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
@@ -20,7 +21,7 @@ export function useItemRestore(): ItemRestore {
   const [pendingItemId, setPendingItemId] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function restoreItem(item: DeletedItem) {
+  const restoreItem = useSingleFlight(async (item: DeletedItem) => {
     setErrorMessage(null);
     setPendingItemId(item.id);
     try {
@@ -36,7 +37,7 @@ export function useItemRestore(): ItemRestore {
     } finally {
       setPendingItemId(null);
     }
-  }
+  });
 
   return {
     pendingItemId,
