@@ -22,6 +22,7 @@ import {MapSection} from './sections/MapSection';
 import {NoticeSection} from './sections/NoticeSection';
 import {SelectionActionsSection} from './sections/SelectionActionsSection';
 import {MapViewSheet, type SheetName} from './sheets/MapViewSheet';
+import {SelectionSheet} from './sheets/SelectionSheet';
 
 interface MapViewContentProps {
   mapId: string;
@@ -39,11 +40,12 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
   const selection = useMarkerSelection(filter.matchingMarkers);
   const location = useMapLocation();
   const camera = useMapCamera(filter);
-  const {notice, dismissNotice, restoreLimitNotice} = useMapNotice(
+  const {notice, dismissNotice, restoreLimitNotice} = useMapNotice({
     isFull,
+    isListMode,
     location,
-    filter.coordinateInput,
-  );
+    coordinateInput: filter.coordinateInput,
+  });
   const {addAtPressedPosition, addAtEnteredPosition, addAtCurrentLocation} =
     useAddMarker({
       mapId,
@@ -64,13 +66,15 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
       className="bg-mapLand"
       overlay={
         mapBook && (
-          <MapViewSheet
-            name={sheetName}
-            mapBook={mapBook}
-            selection={selection}
-            location={location}
-            onClose={() => setSheetName(null)}
-          />
+          <>
+            <MapViewSheet
+              name={sheetName}
+              mapBook={mapBook}
+              location={location}
+              onClose={() => setSheetName(null)}
+            />
+            <SelectionSheet mapId={mapId} selection={selection} />
+          </>
         )
       }>
       {hasMapsKey && markers && (
@@ -100,7 +104,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
         {notice && (
           <NoticeSection
             notice={notice}
-            isListMode={isListMode}
+            isFloating={!isListMode}
             onDismiss={dismissNotice}
             onShowList={() => setIsListMode(true)}
           />
@@ -110,6 +114,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
             filter={filter}
             selection={selection}
             isLoading={markers === undefined}
+            isLocating={location.pendingPurpose === 'sortList'}
             onChangeSort={() => openSheet('sort')}
           />
         ) : (
@@ -119,7 +124,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
       {selection.isActive ? (
         <SelectionActionsSection
           isDisabled={selection.selectedMarkers.length === 0}
-          onSelect={openSheet}
+          onSelect={selection.setAction}
         />
       ) : (
         <ActionsSection

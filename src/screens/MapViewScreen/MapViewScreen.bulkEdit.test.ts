@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
@@ -198,4 +198,22 @@ it('lists deleted markers again after Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('3 markers')).toBeOnTheScreen();
+});
+
+it('closes the sheet of a selection that another screen ends', async () => {
+  const {services} = await selectTwoMarkers();
+  await pressButton('Delete');
+  await act(() =>
+    services.documents.receiveDocument({
+      fileName: 'Stops.csv',
+      content: 'title,latitude,longitude\nStop,1,2',
+    }),
+  );
+  await screen.findByText('1 marker ready');
+
+  await pressButton('Close');
+
+  expect(
+    await screen.findByRole('button', {name: 'Select markers'}),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 
 import {getMapCanvasState} from '../../../test/fakes/FakeMapCanvas';
 import {
@@ -66,6 +67,17 @@ it('explains that a marker needs every selected tag', async () => {
   ).toBeOnTheScreen();
 });
 
+it('names the text as the cause when one tag is selected', async () => {
+  await openMapView(MARKERS);
+  await pressCheckbox('food');
+
+  await fillField('Search Tokyo coffee', 'xyz');
+
+  expect(
+    screen.getByText('No marker with this tag has that text.'),
+  ).toBeOnTheScreen();
+});
+
 it('stops filtering by a tag once its last marker is deleted', async () => {
   await openMapView(MARKERS);
   await pressCheckbox('food');
@@ -78,4 +90,28 @@ it('stops filtering by a tag once its last marker is deleted', async () => {
   expect(
     await screen.findByRole('button', {name: 'Library'}),
   ).toBeOnTheScreen();
+});
+
+it('does not resume filtering when a removed tag returns', async () => {
+  await openMapView(MARKERS);
+  await pressCheckbox('food');
+  await pressButton('List');
+  await pressButton('Bakery');
+  await pressButton('Delete marker');
+  await pressButton('Delete');
+  await screen.findByRole('button', {name: 'Library'});
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('checkbox', {name: 'food'})).not.toBeChecked();
+});
+
+it('scrolls the list to the first match of a search', async () => {
+  await openMapView(MARKERS);
+  await pressButton('List');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await fillField('Search Tokyo coffee', 'rye');
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({y: 0}));
 });

@@ -101,3 +101,24 @@ it('restores a dismissed banner when a location button is pressed', async () => 
 
   expect(await screen.findByText(DENIED_MESSAGE)).toBeOnTheScreen();
 });
+
+it('suggests pasting instead of a long press in list mode', async () => {
+  const {services} = await openMapView([{}]);
+  services.location.result = {status: 'timeout'};
+  await pressButton('List');
+
+  await pressButton('Add at my location');
+
+  expect(
+    await screen.findByText(/^Couldn’t get your location. Paste/),
+  ).toBeOnTheScreen();
+});
+
+it('omits the banner about the map in list mode', async () => {
+  await openMapView([{}], createServicesWithDeniedLocation());
+  await screen.findByText(DENIED_MESSAGE);
+
+  await pressButton('List');
+
+  expect(screen.queryByText(DENIED_MESSAGE)).not.toBeOnTheScreen();
+});

@@ -4,7 +4,11 @@ import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton} from '../../../test/interactions';
 import {openMapView} from '../../../test/openScreens';
 import {renderApp} from '../../../test/renderApp';
-import {failDatabaseStatements, seedMapBook} from '../../../test/seed';
+import {
+  failDatabaseStatements,
+  seedMapBook,
+  seedMarkers,
+} from '../../../test/seed';
 
 it('offers the list while offline', async () => {
   const services = createFakeServices();
@@ -66,4 +70,34 @@ it('says so when the map no longer exists', async () => {
   await pressButton(/^Tokyo coffee/);
 
   expect(await screen.findByText('This map was deleted')).toBeOnTheScreen();
+});
+
+it('explains how to add the first marker from the list', async () => {
+  await openMapView([]);
+
+  await pressButton('List');
+
+  expect(
+    await screen.findByText(/^Tap “Add at my location”/),
+  ).toBeOnTheScreen();
+});
+
+it('restores a dismissed limit banner when the map becomes full again', async () => {
+  const services = createFakeServices();
+  services.configuration.hasMapsKey = false;
+  const {id: mapId} = await seedMapBook(services);
+  await seedMarkers(services, mapId, 100);
+  await renderApp(services);
+  await pressButton(/^Tokyo coffee/);
+  await pressButton('Dismiss');
+  await pressButton('Marker 100');
+  await pressButton('Delete marker');
+  await pressButton('Delete');
+  await screen.findByText('99 markers');
+
+  await pressButton('Undo');
+
+  expect(
+    await screen.findByText(/^This map has 100 markers/),
+  ).toBeOnTheScreen();
 });

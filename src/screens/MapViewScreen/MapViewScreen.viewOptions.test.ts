@@ -84,6 +84,16 @@ it('explains that sorting by distance needs the location', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows that sorting by distance waits for the location', async () => {
+  const {services} = await openList();
+  services.location.getCurrentLocation = () => new Promise(() => {});
+  await pressButton('Sort: Newest');
+
+  await pressRadio('Distance');
+
+  expect(await screen.findByText('Locating…')).toBeOnTheScreen();
+});
+
 it('shows the distance on a card', async () => {
   await openMapView(MARKERS, createServicesWithLocation());
 

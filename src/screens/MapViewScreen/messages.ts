@@ -3,21 +3,16 @@ interface StatusText {
   message: string;
 }
 
-export function getEmptyMapText(hasMap: boolean): StatusText {
-  return {
-    title: 'Add your first marker',
-    message: hasMap
-      ? 'Touch and hold anywhere on the map.'
-      : 'Tap “Add at my location”, or paste coordinates or a map link into the search field.',
-  };
-}
+export const EMPTY_MAP_TITLE = 'Add your first marker';
 
 export function getNoMatchText(selectedTagCount: number): StatusText {
-  return {
-    title: 'No markers match',
-    message:
-      selectedTagCount > 0
-        ? 'A marker needs every selected tag.'
-        : 'Search looks in titles, notes and tags.',
-  };
+  const title = 'No markers match';
+  switch (selectedTagCount) {
+    case 0:
+      return {title, message: 'Search looks in titles, notes and tags.'};
+    case 1:
+      return {title, message: 'No marker with this tag has that text.'};
+    default:
+      return {title, message: 'A marker needs every selected tag.'};
+  }
 }

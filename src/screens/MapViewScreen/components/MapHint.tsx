@@ -10,7 +10,7 @@ import type {LabeledAction} from '@/components/LabeledAction';
 import {FLOATING_SHADOW} from '@/theme/shadows';
 
 import type {MarkerFilterState} from '../hooks/useMarkerFilter';
-import {getEmptyMapText, getNoMatchText} from '../messages';
+import {EMPTY_MAP_TITLE, getNoMatchText} from '../messages';
 
 interface MapHintProps {
   filter: MarkerFilterState;
@@ -19,7 +19,13 @@ interface MapHintProps {
 /** Explains why the map shows no markers. */
 export function MapHint({filter}: MapHintProps) {
   if (filter.totalMarkerCount === 0) {
-    return <HintCard glyph={Pointer} {...getEmptyMapText(true)} />;
+    return (
+      <HintCard
+        glyph={Pointer}
+        title={EMPTY_MAP_TITLE}
+        message="Touch and hold anywhere on the map."
+      />
+    );
   }
   if (filter.matchingMarkers.length === 0) {
     return (

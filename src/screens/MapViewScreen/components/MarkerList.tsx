@@ -1,9 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef} from 'react';
 
 import {FloatingButtonSpacer} from '@/components/FloatingButtonSpacer';
 import {useDistanceFormatter} from '@/hooks/useDistanceFormatter';
 import {useKnownLocation} from '@/hooks/useKnownLocation';
+import type {Marker} from '@/models/marker';
 import {getEffectiveSort, sortMarkers} from '@/models/markerSort';
 
 import type {MarkerFilterState} from '../hooks/useMarkerFilter';
@@ -15,10 +16,18 @@ import {MarkerRow} from './MarkerRow';
 export interface MarkerListProps {
   filter: MarkerFilterState;
   selection: MarkerSelection;
+  /** True while the distance sort waits for a fix. */
+  isLocating: boolean;
   onChangeSort: () => void;
 }
 
-export function MarkerList({filter, selection, onChangeSort}: MarkerListProps) {
+export function MarkerList({
+  filter,
+  selection,
+  isLocating,
+  onChangeSort,
+}: MarkerListProps) {
+  const listRef = useRef<FlashListRef<Marker>>(null);
   const origin = useKnownLocation();
   const formatDistanceTo = useDistanceFormatter();
   const sort = getEffectiveSort(useViewPreferences().markerSort, origin);
@@ -27,8 +36,13 @@ export function MarkerList({filter, selection, onChangeSort}: MarkerListProps) {
     [filter.matchingMarkers, sort, origin],
   );
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter.filterText, filter.selectedTagNames]);
+
   return (
     <FlashList
+      ref={listRef}
       data={sortedMarkers}
       keyExtractor={marker => marker.id}
       renderItem={({item: marker}) => (
@@ -48,6 +62,7 @@ export function MarkerList({filter, selection, onChangeSort}: MarkerListProps) {
           filter={filter}
           selection={selection}
           sort={sort}
+          isLocating={isLocating}
           onChangeSort={onChangeSort}
         />
       }

@@ -14,6 +14,7 @@ interface MarkerListHeaderProps {
   filter: MarkerFilterState;
   selection: MarkerSelection;
   sort: MarkerSort;
+  isLocating: boolean;
   onChangeSort: () => void;
 }
 
@@ -21,16 +22,18 @@ export function MarkerListHeader({
   filter,
   selection,
   sort,
+  isLocating,
   onChangeSort,
 }: MarkerListHeaderProps) {
   const totalText = formatCount(filter.totalMarkerCount, 'marker');
+  const countText = filter.isActive
+    ? `${filter.matchingMarkers.length} of ${totalText}`
+    : totalText;
 
   return (
     <View className="flex-row flex-wrap items-center pl-5 pr-3">
       <AppText variant="caption" color="textSecondary" className="grow">
-        {filter.isActive
-          ? `${filter.matchingMarkers.length} of ${totalText}`
-          : totalText}
+        {isLocating ? 'Locating…' : countText}
       </AppText>
       {!selection.isActive && (
         <Button

@@ -11,8 +11,15 @@ export type MapNotice =
   | 'noMapsKey'
   | 'offline'
   | 'distanceSortUnavailable'
-  | 'locationUnavailableWithoutMap'
+  | 'locationUnavailableInList'
   | LocationFailure;
+
+interface MapNoticeOptions {
+  isFull: boolean;
+  isListMode: boolean;
+  location: MapLocation;
+  coordinateInput: CoordinateInput;
+}
 
 interface MapNoticeState {
   notice: MapNotice | null;
@@ -22,20 +29,26 @@ interface MapNoticeState {
 }
 
 /** Selects the one banner that the screen shows. */
-export function useMapNotice(
-  isFull: boolean,
-  location: MapLocation,
-  coordinateInput: CoordinateInput,
-): MapNoticeState {
+export function useMapNotice({
+  isFull,
+  isListMode,
+  location,
+  coordinateInput,
+}: MapNoticeOptions): MapNoticeState {
   const {hasMapsKey} = useServices().configuration;
   const isOnline = useIsOnline();
   const [isLimitDismissed, setIsLimitDismissed] = useState(false);
+
+  // A map that becomes full again must explain its disabled Add button again.
+  if (!isFull && isLimitDismissed) {
+    setIsLimitDismissed(false);
+  }
 
   function getRequestFailureNotice(): MapNotice | null {
     if (location.latestPurpose === 'sortList') {
       return 'distanceSortUnavailable';
     }
-    return hasMapsKey ? location.failure : 'locationUnavailableWithoutMap';
+    return isListMode ? 'locationUnavailableInList' : location.failure;
   }
 
   // In order of priority. The answer to a button press is never hidden by a standing notice.
@@ -55,8 +68,12 @@ export function useMapNotice(
       dismiss: () => setIsLimitDismissed(true),
     },
     {notice: 'noMapsKey', applies: !hasMapsKey},
-    {notice: 'offline', applies: !isOnline},
-    {notice: location.failure, applies: true, dismiss: location.dismissFailure},
+    {notice: 'offline', applies: !isOnline && !isListMode},
+    {
+      notice: location.failure,
+      applies: !isListMode,
+      dismiss: location.dismissFailure,
+    },
   ];
   // The result of a pasted position takes the banner's slot. Only the limit affects it.
   const isSlotFree = coordinateInput.kind === 'notPosition';

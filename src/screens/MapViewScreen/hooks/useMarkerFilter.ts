@@ -30,17 +30,17 @@ export function useMarkerFilter(
   markers: Marker[] = NO_MARKERS,
 ): MarkerFilterState {
   const [searchText, setSearchText] = useState('');
-  const [toggledTagNames, setToggledTagNames] = useState<string[]>([]);
+  const [selectedTagNames, setSelectedTagNames] = useState<string[]>([]);
 
   const tags = useMemo(() => countTags(markers), [markers]);
   // A tag that has left the map has no chip to deselect it with.
-  const selectedTagNames = useMemo(
-    () =>
-      toggledTagNames.filter(tagName =>
-        tags.some(({name}) => name === tagName),
-      ),
-    [toggledTagNames, tags],
+  const remainingTagNames = selectedTagNames.filter(tagName =>
+    tags.some(({name}) => name === tagName),
   );
+  if (remainingTagNames.length < selectedTagNames.length) {
+    setSelectedTagNames(remainingTagNames);
+  }
+
   const coordinateInput = useMemo(
     () => parseCoordinateInput(searchText),
     [searchText],
@@ -59,7 +59,7 @@ export function useMarkerFilter(
   );
 
   function toggleTag(tagName: string) {
-    setToggledTagNames(
+    setSelectedTagNames(
       selectedTagNames.includes(tagName)
         ? selectedTagNames.filter(name => name !== tagName)
         : [...selectedTagNames, tagName],
@@ -68,7 +68,7 @@ export function useMarkerFilter(
 
   function clearFilter() {
     setSearchText('');
-    setToggledTagNames([]);
+    setSelectedTagNames([]);
   }
 
   return {

@@ -4,11 +4,16 @@ import {Keyboard} from 'react-native';
 
 import type {Marker} from '@/models/marker';
 
+export type SelectionAction = 'move' | 'copy' | 'tag' | 'icon' | 'delete';
+
 export interface MarkerSelection {
   isActive: boolean;
   /** Excludes markers that the filter hides, so no action changes an unseen marker. */
   selectedMarkers: Marker[];
   isAllSelected: boolean;
+  /** The action whose sheet is open. It ends with the selection. */
+  action: SelectionAction | null;
+  setAction: (action: SelectionAction | null) => void;
   startSelection: () => void;
   /** Also starts the selection. */
   toggleMarker: (markerId: string) => void;
@@ -18,6 +23,7 @@ export interface MarkerSelection {
 
 export function useMarkerSelection(listedMarkers: Marker[]): MarkerSelection {
   const [markerIds, setMarkerIds] = useState<string[] | null>(null);
+  const [action, setAction] = useState<SelectionAction | null>(null);
   const isActive = markerIds !== null;
   const selectedMarkers = listedMarkers.filter(({id}) =>
     markerIds?.includes(id),
@@ -25,7 +31,10 @@ export function useMarkerSelection(listedMarkers: Marker[]): MarkerSelection {
   const isAllSelected =
     selectedMarkers.length > 0 &&
     selectedMarkers.length === listedMarkers.length;
-  const endSelection = useCallback(() => setMarkerIds(null), []);
+  const endSelection = useCallback(() => {
+    setMarkerIds(null);
+    setAction(null);
+  }, []);
 
   // Android Back and the iOS swipe end the selection instead of the screen.
   usePreventRemove(isActive, endSelection);
@@ -48,6 +57,8 @@ export function useMarkerSelection(listedMarkers: Marker[]): MarkerSelection {
     isActive,
     selectedMarkers,
     isAllSelected,
+    action,
+    setAction,
     startSelection: () => selectMarkers([]),
     toggleMarker,
     toggleAllMarkers: () =>

@@ -3,11 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 
 import {IconDisc} from '@/components/IconDisc';
 import {StatusPanel} from '@/components/StatusPanel';
-import {useServices} from '@/services/ServicesContext';
 
 import {MarkerList, type MarkerListProps} from '../components/MarkerList';
 import {MarkerRowsSkeleton} from '../components/MarkerRowsSkeleton';
-import {getEmptyMapText, getNoMatchText} from '../messages';
+import {EMPTY_MAP_TITLE, getNoMatchText} from '../messages';
 
 interface ListSectionProps extends MarkerListProps {
   isLoading: boolean;
@@ -18,7 +17,6 @@ export function ListSection({
   isLoading,
   ...listProps
 }: ListSectionProps) {
-  const {hasMapsKey} = useServices().configuration;
   const {matchingMarkers, totalMarkerCount} = filter;
 
   if (isLoading) {
@@ -28,7 +26,8 @@ export function ListSection({
     return (
       <StatusPanel
         illustration={<IconDisc glyph={MapPinPlus} />}
-        {...getEmptyMapText(hasMapsKey)}
+        title={EMPTY_MAP_TITLE}
+        message="Tap “Add at my location”, or paste coordinates or a map link into the search field."
       />
     );
   }

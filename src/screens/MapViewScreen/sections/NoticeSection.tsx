@@ -37,11 +37,10 @@ const BANNERS = {
     glyph: LocateOff,
     message: 'Sorting by distance needs your location. Check that it’s on.',
   },
-  locationUnavailableWithoutMap: {
+  locationUnavailableInList: {
     tone: 'warning',
     glyph: LocateOff,
-    message:
-      'Couldn’t get your location. Paste coordinates or a map link into the search field instead.',
+    message: 'Couldn’t get your location. Paste a map link above.',
   },
   timeout: {
     tone: 'warning',
@@ -52,14 +51,14 @@ const BANNERS = {
 
 interface NoticeSectionProps {
   notice: MapNotice;
-  isListMode: boolean;
+  isFloating: boolean;
   onDismiss: (() => void) | undefined;
   onShowList: () => void;
 }
 
 export function NoticeSection({
   notice,
-  isListMode,
+  isFloating,
   onDismiss,
   onShowList,
 }: NoticeSectionProps) {
@@ -71,9 +70,9 @@ export function NoticeSection({
   };
   const actions: Partial<Record<MapNotice, LabeledAction>> = {
     denied: settingsAction,
-    locationUnavailableWithoutMap: settingsAction,
+    locationUnavailableInList: settingsAction,
     distanceSortUnavailable: settingsAction,
-    offline: isListMode ? undefined : {label: 'Show list', onPress: onShowList},
+    offline: {label: 'Show list', onPress: onShowList},
   };
 
   return (
@@ -81,7 +80,7 @@ export function NoticeSection({
       {...BANNERS[notice]}
       action={actions[notice]}
       onDismiss={onDismiss}
-      isFloating={!isListMode}
+      isFloating={isFloating}
       className="mx-3 mb-2"
     />
   );

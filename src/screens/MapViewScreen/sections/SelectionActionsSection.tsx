@@ -10,7 +10,7 @@ import {AppText} from '@/components/AppText';
 import {BottomBar} from '@/components/BottomBar';
 import {Icon} from '@/components/Icon';
 
-import type {SelectionAction} from '../sheets/MapViewSheet';
+import type {SelectionAction} from '../hooks/useMarkerSelection';
 
 const BUTTONS = [
   {action: 'move', label: 'Move', glyph: FolderInput, color: 'textPrimary'},

@@ -1,43 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {useShowToast} from '@/hooks/useShowToast';
-import {DeleteMarkersSheet} from '@/modals/DeleteMarkersSheet';
 import {EditMapSheet} from '@/modals/MapEditorSheet';
 import type {MapBookSummary} from '@/models/mapBook';
 import type {MarkerSort} from '@/models/preferences';
 import type {RouteProps} from '@/routes/routes';
 
 import type {MapLocation} from '../hooks/useMapLocation';
-import type {MarkerSelection} from '../hooks/useMarkerSelection';
 import {useViewPreferences} from '../hooks/useViewPreferences';
 import {MAP_TYPE_OPTIONS, SORT_OPTIONS} from '../viewOptions';
-import {MarkerIconsSheet} from './MarkerIconsSheet';
-import type {SelectionSheetProps} from './SelectionSheetProps';
-import {TagMarkersSheet} from './TagMarkersSheet';
-import {TransferMarkersSheet} from './TransferMarkersSheet';
 import {ViewOptionSheet} from './ViewOptionSheet';
 
-export type SelectionAction = 'move' | 'copy' | 'tag' | 'icon' | 'delete';
-export type SheetName = 'editMap' | 'sort' | 'mapType' | SelectionAction;
+export type SheetName = 'editMap' | 'sort' | 'mapType';
 
 interface MapViewSheetProps {
   name: SheetName | null;
   mapBook: MapBookSummary;
-  selection: MarkerSelection;
   location: MapLocation;
   onClose: () => void;
 }
 
-/** The one sheet that is open over the map or the list. */
+/** The sheet that edits the map or one of its view options. */
 export function MapViewSheet({
   name,
   mapBook,
-  selection,
   location,
   onClose,
 }: MapViewSheetProps) {
   const navigation = useNavigation<RouteProps<'MapView'>['navigation']>();
-  const showToast = useShowToast();
   const {markerSort, mapType, savePreferences} = useViewPreferences();
 
   function selectSort(sort: MarkerSort) {
@@ -46,20 +35,6 @@ export function MapViewSheet({
       location.requestLocation('sortList');
     }
   }
-
-  function completeSelection() {
-    selection.endSelection();
-    onClose();
-  }
-
-  const selectionProps: SelectionSheetProps = {
-    markers: selection.selectedMarkers,
-    onComplete: message => {
-      showToast(message);
-      completeSelection();
-    },
-    onClose,
-  };
 
   switch (name) {
     case 'editMap':
@@ -88,27 +63,6 @@ export function MapViewSheet({
           selectedValue={mapType}
           onSelect={value => savePreferences({mapType: value})}
           onClose={onClose}
-        />
-      );
-    case 'move':
-    case 'copy':
-      return (
-        <TransferMarkersSheet
-          operation={name}
-          sourceMapId={mapBook.id}
-          {...selectionProps}
-        />
-      );
-    case 'tag':
-      return <TagMarkersSheet {...selectionProps} />;
-    case 'icon':
-      return <MarkerIconsSheet {...selectionProps} />;
-    case 'delete':
-      return (
-        <DeleteMarkersSheet
-          markers={selection.selectedMarkers}
-          onDeleted={completeSelection}
-          onCancel={onClose}
         />
       );
     case null:

@@ -7,13 +7,13 @@ import {SubmitSheet} from '@/modals/SubmitSheet';
 import {formatCount} from '@/models/formatting';
 import type {MarkerIconId} from '@/models/markerIcons';
 
-import type {SelectionSheetProps} from './SelectionSheetProps';
+import type {BulkEditSheetProps} from './BulkEditSheetProps';
 
 export function MarkerIconsSheet({
   markers,
   onComplete,
   onClose,
-}: SelectionSheetProps) {
+}: BulkEditSheetProps) {
   const setMarkerIcons = useSetMarkerIcons();
   const [iconId, setIconId] = useState<MarkerIconId>();
   const [iconColour, setIconColour] = useState<string>();

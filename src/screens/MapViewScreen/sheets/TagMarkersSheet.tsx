@@ -13,7 +13,7 @@ import {type Tag, countTags} from '@/models/tag';
 import {type TagFormValues, tagFormSchema} from '@/models/tagForm';
 
 import {TagChoices} from '../components/TagChoices';
-import type {SelectionSheetProps} from './SelectionSheetProps';
+import type {BulkEditSheetProps} from './BulkEditSheetProps';
 
 const OPERATIONS = [
   {value: 'add', label: 'Add', accessibilityLabel: 'Add a tag'},
@@ -24,7 +24,7 @@ export function TagMarkersSheet({
   markers,
   onComplete,
   onClose,
-}: SelectionSheetProps) {
+}: BulkEditSheetProps) {
   const addTag = useAddTag();
   const removeTag = useRemoveTag();
   const [operation, setOperation] = useState<'add' | 'remove'>('add');

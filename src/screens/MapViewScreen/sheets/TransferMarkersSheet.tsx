@@ -3,9 +3,9 @@ import {MapPickerSheet} from '@/modals/MapPickerSheet';
 import {formatCount} from '@/models/formatting';
 import type {MapBook} from '@/models/mapBook';
 
-import type {SelectionSheetProps} from './SelectionSheetProps';
+import type {BulkEditSheetProps} from './BulkEditSheetProps';
 
-interface TransferMarkersSheetProps extends SelectionSheetProps {
+interface TransferMarkersSheetProps extends BulkEditSheetProps {
   operation: 'move' | 'copy';
   sourceMapId: string;
 }
@@ -28,6 +28,7 @@ export function TransferMarkersSheet({
   async function transferMarkers(mapBook: MapBook) {
     await mutation.mutateAsync({
       markerIds: markers.map(({id}) => id),
+      sourceMapId,
       mapId: mapBook.id,
     });
     onComplete(`${markerCountText} ${result} to “${mapBook.name}”`);
