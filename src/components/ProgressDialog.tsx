@@ -14,6 +14,8 @@ interface ProgressDialogProps {
   message: string;
   /** From 0 to 1. Without it, the dialog shows a spinner. */
   fraction?: number;
+  /** Advice that stays the same for every step. */
+  hint?: string;
   /** Omitted while the work cannot be cancelled. */
   onCancel?: () => void;
 }
@@ -23,6 +25,7 @@ export function ProgressDialog({
   title,
   message,
   fraction,
+  hint,
   onCancel,
 }: ProgressDialogProps) {
   useOverlay(() => onCancel?.());
@@ -52,6 +55,14 @@ export function ProgressDialog({
             <Spinner label={message} />
           ) : (
             <ProgressBar label={message} fraction={fraction} />
+          )}
+          {hint && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              className="text-center">
+              {hint}
+            </AppText>
           )}
           {onCancel && (
             <Button

@@ -15,11 +15,15 @@ export async function findBackupRecord(
   return record ?? null;
 }
 
+/** Skips a cloud record once its account is gone, because the next account would inherit it. */
 export async function saveBackupRow(
   transaction: Transaction,
   {kind, status, createdAt, sizeBytes}: BackupRecord,
 ): Promise<void> {
   const account = kind === 'cloud' ? await findAccount(transaction) : null;
+  if (kind === 'cloud' && account === null) {
+    return;
+  }
   await transaction.execute(
     `INSERT OR REPLACE INTO backups (kind, user_id, status, created_at, size_bytes)
      VALUES (?, ?, ?, ?, ?)`,

@@ -75,6 +75,12 @@ it.each([
   expect(getWebsiteUrl(website)).toBe(expectedUrl);
 });
 
+it('opens a restored website that the editor would reject as stored', () => {
+  expect(getWebsiteUrl('https://guest@example.org')).toBe(
+    'https://guest@example.org',
+  );
+});
+
 it('opens every accepted website as an ASCII http(s) URL', () => {
   const fragment = fc.constantFrom(
     'http://',

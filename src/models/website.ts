@@ -26,13 +26,12 @@ export const websiteSchema = z
   .check(checkMaxLength('Web addresses', MAX_WEBSITE_LENGTH))
   .transform(website => (website === '' ? null : website));
 
-/** Returns the ASCII form of a stored website, which every platform can open. */
+/**
+ * Returns the ASCII form of a stored website, which every platform can open.
+ * A restored website can predate the current rules, and then opens as stored.
+ */
 export function getWebsiteUrl(website: string): string {
-  const url = parseWebsite(website);
-  if (url === null) {
-    throw new Error(`website is not an http(s) URL: ${website}`);
-  }
-  return url.href;
+  return parseWebsite(website)?.href ?? addMissingScheme(website);
 }
 
 function addMissingScheme(text: string): string {

@@ -2,6 +2,7 @@ import {strFromU8} from 'fflate';
 import {rmSync, writeFileSync} from 'node:fs';
 
 import {getImagePath} from '@/features/images/imagePaths';
+import {createMarker} from '@/features/notebook/markers';
 import {replaceNotebook} from '@/features/notebook/replaceNotebook';
 import {InsufficientSpaceError} from '@/models/errors';
 
@@ -105,6 +106,44 @@ it.each([
   expect(
     readDataJson(await services.files.readBytes(file.path)).markers[0].images,
   ).toMatchObject([{id: images[1].id}]);
+});
+
+it('omits and counts an image whose file cannot be read', async () => {
+  const device = await openFixtureDevice();
+  jest
+    .spyOn(device.files, 'computeSha256')
+    .mockRejectedValueOnce(new Error('EIO'));
+
+  const file = await createBackupFile(device, createControls());
+
+  expect(file).toMatchObject({counts: {imageCount: 2}, missingImageCount: 1});
+});
+
+it('omits and counts an image that was stored empty', async () => {
+  const device = await openFixtureDevice();
+  const path = `${device.files.cacheDirectory}/empty.jpg`;
+  writeFileSync(path, '');
+  const image = await device.notebook.imageStore
+    .createDraft()
+    .adoptImage(path, {width: 1, height: 1});
+  await createMarker(
+    device.notebook,
+    readDataJson().maps[0].id,
+    buildMarkerFields({images: [image]}),
+  );
+
+  const file = await createBackupFile(device, createControls());
+
+  expect(file).toMatchObject({counts: {imageCount: 3}, missingImageCount: 1});
+});
+
+it('rejects a data.json that is too large to restore', async () => {
+  const device = await openFixtureDevice();
+  jest.spyOn(device.files, 'getFileSize').mockResolvedValue(257 * 1024 ** 2);
+
+  await expect(exportArchive(device)).rejects.toMatchObject({
+    problem: {kind: 'fileTooLarge'},
+  });
 });
 
 it('rejects an empty notebook', async () => {

@@ -37,10 +37,9 @@ export function createBackupFile(
 ): Promise<BackupFile> {
   const {notebook, files} = dependencies;
   return runWithSnapshot(dependencies, controls, async snapshot => {
-    const {directory, dataPath, counts, missingImageCount} = snapshot;
+    const {directory, dataSizeBytes, counts, missingImageCount} = snapshot;
     const images = getDistinctImages(snapshot.images);
-    const contentSizeBytes =
-      (await files.getFileSize(dataPath)) + sumSizeBytes(images);
+    const contentSizeBytes = dataSizeBytes + sumSizeBytes(images);
     // Once for the staged copies and once for the archive.
     await notebook.imageStore.assertFreeSpace(2 * contentSizeBytes);
 

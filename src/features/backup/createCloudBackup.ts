@@ -12,7 +12,11 @@ import type {ApiSchemas} from '@/api/schemas';
 import {type TransferDependencies, uploadFile} from '@/api/transfers';
 import {deleteBackupRow} from '@/database/backupRepository';
 import {getImagePath} from '@/features/images/imagePaths';
-import {type BackupSummary, isMuchSmaller} from '@/models/backup';
+import {
+  type BackupRecord,
+  type BackupSummary,
+  isMuchSmaller,
+} from '@/models/backup';
 import type {NotebookCounts} from '@/models/notebookContents';
 import type {FileService} from '@/services/FileService';
 
@@ -53,12 +57,10 @@ export async function createCloudBackup(
     const manifest = await createManifest(files, snapshot);
     controls.signal.throwIfAborted();
     const {id, sizeBytes} = await startBackup(api, manifest);
+    const recordStatus = (status: BackupRecord['status']) =>
+      recordBackup(notebook, {kind: 'cloud', status, sizeBytes});
 
-    await recordBackup(notebook, {
-      kind: 'cloud',
-      status: 'uploading',
-      sizeBytes,
-    });
+    await recordStatus('uploading');
     try {
       await uploadMissingFiles(dependencies, id, snapshot, controls);
       controls.signal.throwIfAborted();
@@ -69,22 +71,18 @@ export async function createCloudBackup(
           deleteBackupRow(transaction, 'cloud'),
         );
       } else {
-        await recordBackup(notebook, {
-          kind: 'cloud',
-          status: 'failed',
-          sizeBytes,
-        });
+        await recordStatus('failed');
       }
       throw error;
     }
-    await recordBackup(notebook, {kind: 'cloud', status: 'done', sizeBytes});
+    await recordStatus('done');
     return {counts, missingImageCount};
   });
 }
 
 async function createManifest(
   files: FileService,
-  {counts, dataPath, images}: BackupSnapshot,
+  {counts, dataPath, dataSizeBytes, images}: BackupSnapshot,
 ): Promise<ApiSchemas['BackupManifest']> {
   const distinctImages = getDistinctImages(images);
   if (distinctImages.length > MAX_CLOUD_IMAGE_COUNT) {
@@ -99,7 +97,7 @@ async function createManifest(
     ...counts,
     data: {
       sha256: await files.computeSha256(dataPath),
-      sizeBytes: await files.getFileSize(dataPath),
+      sizeBytes: dataSizeBytes,
     },
     images: distinctImages.map(({sha256, sizeBytes}) => ({sha256, sizeBytes})),
   };

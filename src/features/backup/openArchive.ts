@@ -5,7 +5,7 @@ import type {ZipEntry} from '@/services/ZipService';
 
 import {InvalidBackupError} from './errors';
 
-interface Archive {
+export interface Archive {
   entries: ZipEntry[];
   /** Extracts one file or directory tree. Check the paths of `entries` first. */
   extractEntry(entryPath: string, outputDirectory: string): Promise<void>;
@@ -24,6 +24,7 @@ export async function openArchive(
     ...entry,
     storedPath: entry.path,
     path: entry.path.replaceAll('\\', '/'),
+    isDirectory: entry.isDirectory || entry.path.endsWith('\\'),
   }));
   const renamedEntries = entries.filter(
     ({path, storedPath, isDirectory}) => path !== storedPath && !isDirectory,
@@ -37,7 +38,7 @@ export async function openArchive(
     for (const {path, storedPath} of renamedEntries) {
       const sourcePath = `${outputDirectory}/${storedPath}`;
       const destinationPath = `${outputDirectory}/${path}`;
-      if (await files.pathExists(sourcePath)) {
+      if (path.startsWith(entryPath) && (await files.pathExists(sourcePath))) {
         await files.createDirectory(getParentDirectory(destinationPath));
         await files.moveFile(sourcePath, destinationPath);
       }

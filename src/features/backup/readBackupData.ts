@@ -7,8 +7,8 @@ import {
   type BackupMapBook,
   type BackupMarker,
   MAX_DATA_SIZE_BYTES,
-  SCHEMA_VERSION,
   assertFileSize,
+  assertSchemaVersion,
   backupMapBookSchema,
   backupMarkerSchema,
 } from './backupFormat';
@@ -43,14 +43,9 @@ export async function readBackupData(
   assertFileSize(sizeBytes, MAX_DATA_SIZE_BYTES);
   const json = await readJsonFile(files, path).catch(throwDataError);
 
-  const schemaVersion = versionSchema.safeParse(json).data?.schemaVersion;
-  if (schemaVersion !== undefined && schemaVersion > SCHEMA_VERSION) {
-    throw new InvalidBackupError({kind: 'newerVersion', schemaVersion});
-  }
-  const lists = listsSchema.safeParse(json).data;
-  if (schemaVersion === undefined || lists === undefined) {
-    throw new InvalidBackupError({kind: 'foreignArchive'});
-  }
+  // A newer version can have other lists, so the version is checked first.
+  assertSchemaVersion(parseRoot(versionSchema, json).schemaVersion);
+  const lists = parseRoot(listsSchema, json);
   assertWithinLimit('mapBooks', {addedCount: lists.maps.length});
   const mapBooks = parseItems('mapBook', backupMapBookSchema, lists.maps);
   const markers = parseItems('marker', backupMarkerSchema, lists.markers);
@@ -64,6 +59,14 @@ function throwDataError(cause: Error): never {
   throw isMalformed
     ? new InvalidBackupError({kind: 'unreadableData'}, {cause})
     : cause;
+}
+
+function parseRoot<Root>(schema: z.ZodType<Root>, json: unknown): Root {
+  const result = schema.safeParse(json);
+  if (!result.success) {
+    throw new InvalidBackupError({kind: 'foreignArchive'});
+  }
+  return result.data;
 }
 
 function parseItems<Item>(

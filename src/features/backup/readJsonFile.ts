@@ -10,7 +10,7 @@ const RECORD_DEPTH = 2;
 /**
  * Gives the result of JSON.parse without ever holding the file's bytes or text,
  * which for 10,000 long notes take 170 MB. Each record is parsed alone, and
- * `{"index": n}` takes its place in the outline that remains.
+ * the placeholder `{"index": n}` replaces it in the remaining root text.
  * Throws SyntaxError for invalid JSON and TypeError for an invalid encoding.
  */
 export async function readJsonFile(
@@ -38,8 +38,8 @@ export async function readJsonFile(
 
 function createRecordParser() {
   const records: unknown[] = [];
-  let outline = '';
-  /** The unfinished record or outline segment from earlier chunks. */
+  let rootText = '';
+  /** The unfinished record or root text segment from earlier chunks. */
   let pendingText = '';
   let depth = 0;
   let isInString = false;
@@ -69,7 +69,7 @@ function createRecordParser() {
       } else if (character === '{' && !isInString) {
         depth += 1;
         if (depth === RECORD_DEPTH) {
-          outline += `${takeSegment(index)}{"index":${records.length}}`;
+          rootText += `${takeSegment(index)}{"index":${records.length}}`;
         }
       } else if (character === '}' && !isInString) {
         if (depth === RECORD_DEPTH) {
@@ -83,7 +83,7 @@ function createRecordParser() {
   }
 
   function getResult(): unknown {
-    return insertRecords(JSON.parse(outline + pendingText), records, 1);
+    return insertRecords(JSON.parse(rootText + pendingText), records, 1);
   }
 
   return {appendText, getResult};

@@ -6,13 +6,13 @@ import type {ImageFile} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
 import {type BackupImage, getImageEntryPath} from './backupFormat';
+import {listImagePaths} from './listImagePaths';
 import {
   type BackupStorage,
   type OperationControls,
   processImages,
 } from './operation';
 import type {BackupData} from './readBackupData';
-import {listImagePaths} from './snapshot';
 
 /** The rows and their search texts, once in the write-ahead log and once in the database. */
 const DATABASE_BYTES_PER_DATA_BYTE = 4;
@@ -56,17 +56,9 @@ export function restoreBackup(
       }
       const markers = data.markers.map(marker => ({
         ...marker,
-        images: marker.images.flatMap(image => {
-          const file = filesById.get(image.id);
-          return file
-            ? [
-                {
-                  ...image,
-                  relativePath: file.relativePath,
-                  sizeBytes: file.sizeBytes,
-                },
-              ]
-            : [];
+        images: marker.images.flatMap(({id, width, height, createdAt}) => {
+          const file = filesById.get(id);
+          return file ? [{...file, id, width, height, createdAt}] : [];
         }),
       }));
       controls.signal.throwIfAborted();

@@ -8,6 +8,7 @@ import {
   readDataJson,
 } from '../../../test/fixtures/backup/archives';
 import {
+  type TestDevice,
   createControls,
   listCacheFiles,
   openFixtureDevice,
@@ -17,6 +18,7 @@ import {
 } from '../../../test/fixtures/backup/testDevice';
 import {listImageFiles} from '../../../test/seed';
 
+const LOCAL_HEADER_SIZE_BYTES = 30;
 const FIRST_IMAGE_PATH = `images/${readDataJson().markers[0].images[0].sha256}.jpg`;
 const INDENTED_JSON = JSON.stringify(readDataJson(), null, 2).replaceAll(
   '\n',
@@ -33,6 +35,30 @@ function buildFinderArchive() {
     'My backup/images/.DS_Store': strToU8('view options'),
     ...Object.fromEntries(entries),
   });
+}
+
+function buildArchiveWithCorruptImage() {
+  const files = readArchiveFiles();
+  const archive = zipSync({
+    [FIRST_IMAGE_PATH]: files[FIRST_IMAGE_PATH],
+    ...files,
+  });
+  // The first entry's deflate stream then starts with an invalid block type.
+  archive[LOCAL_HEADER_SIZE_BYTES + FIRST_IMAGE_PATH.length] = 0xff;
+  return archive;
+}
+
+/** The selection ignores the separator, and the written name keeps it. */
+function selectEntriesAsOnIos({zip}: TestDevice, storedPaths: string[]) {
+  const {extractEntries} = zip;
+  zip.extractEntries = (archivePath, outputDirectory, [entryPath]) =>
+    extractEntries(
+      archivePath,
+      outputDirectory,
+      storedPaths.filter(path =>
+        path.replaceAll('\\', '/').startsWith(entryPath),
+      ),
+    );
 }
 
 it('opens the version 1 fixture', async () => {
@@ -99,22 +125,70 @@ it('restores the same data from an archive with backslash separators', async () 
       content,
     ]),
   );
-  const {extractEntries} = device.zip;
-  // As on iOS, the selection ignores the separator and the written name keeps it.
-  device.zip.extractEntries = (archivePath, outputDirectory, [entryPath]) =>
-    extractEntries(
-      archivePath,
-      outputDirectory,
-      Object.keys(entries).filter(path =>
-        path.replaceAll('\\', '/').startsWith(entryPath),
-      ),
-    );
+  selectEntriesAsOnIos(device, Object.keys(entries));
 
   await restoreArchive(device, zipSync(entries));
 
   expect(await readState(device)).toEqual(
     await readState(await openFixtureDevice()),
   );
+});
+
+it('restores an archive with a backslash directory entry', async () => {
+  const device = await openTestDevice();
+  const archive = zipSync({
+    'data.json': strToU8(INDENTED_JSON),
+    'images\\': new Uint8Array(),
+  });
+  selectEntriesAsOnIos(device, ['data.json', 'images\\']);
+
+  const {counts} = await restoreArchive(device, archive);
+
+  expect(counts).toEqual({mapCount: 2, markerCount: 3, imageCount: 0});
+});
+
+it.each([
+  {title: 't'.repeat(101)},
+  {title: ' Two  spaces '},
+  {note: '🚋'.repeat(5001)},
+  {phone: '020 7946 0000 ext. 12'},
+  {website: 'https://guest@example.org'},
+  {tags: ['fish, chips', 't'.repeat(31)]},
+])(
+  'restores unchanged text that the editor would reject or rewrite (%#)',
+  async fields => {
+    const device = await openTestDevice();
+
+    await restoreArchive(
+      device,
+      buildEditedArchive(({markers}) => Object.assign(markers[0], fields)),
+    );
+
+    expect((await readState(device)).markers[0]).toMatchObject(fields);
+  },
+);
+
+it.each([undefined, ''])('restores the website %j as null', async website => {
+  const device = await openTestDevice();
+
+  await restoreArchive(
+    device,
+    buildEditedArchive(({markers}) => Object.assign(markers[0], {website})),
+  );
+
+  expect((await readState(device)).markers[0].website).toBeNull();
+});
+
+it('restores the other images when one entry cannot be extracted', async () => {
+  const summary = await restoreArchive(
+    await openTestDevice(),
+    buildArchiveWithCorruptImage(),
+  );
+
+  expect(summary).toMatchObject({
+    counts: {imageCount: 2},
+    missingImageCount: 1,
+  });
 });
 
 it('gives a marker the default for an unknown icon and color', async () => {

@@ -1,15 +1,18 @@
 import {runInStagingDirectory} from '@/features/export/stagingDirectory';
 import {getParentDirectory} from '@/features/images/imageFiles';
 import type {BackupSummary} from '@/models/backup';
+import type {FileService} from '@/services/FileService';
 
-import {findBackupEntries} from './archiveListing';
+import {type BackupEntries, findBackupEntries} from './archiveListing';
 import {
   IMAGE_DIRECTORY_NAME,
   getImageEntryPath,
   sumSizeBytes,
 } from './backupFormat';
 import type {BackupFileDependencies} from './createBackupFile';
-import {openArchive} from './openArchive';
+import {InvalidBackupError} from './errors';
+import {type Archive, openArchive} from './openArchive';
+import {type OperationControls, processImages} from './operation';
 import {readBackupData} from './readBackupData';
 import {
   type RestoreControls,
@@ -28,9 +31,8 @@ export async function restoreBackupFile(
   const {notebook, files} = dependencies;
   controls.onProgress({step: 'reading'});
   const archive = await openArchive(dependencies, archivePath, controls.signal);
-  const {rootPrefix, dataEntry, imageEntries} = findBackupEntries(
-    archive.entries,
-  );
+  const entries = findBackupEntries(archive.entries);
+  const {rootPrefix, dataEntry, imageEntries} = entries;
   await notebook.imageStore.assertFreeSpace(
     dataEntry.sizeBytes + sumSizeBytes(imageEntries),
   );
@@ -47,8 +49,7 @@ export async function restoreBackupFile(
     const summary = summarizeBackup(data, listedImages.length);
     await controls.confirmRestore(summary);
 
-    controls.onProgress({step: 'extracting'});
-    await archive.extractEntry(rootPrefix + IMAGE_DIRECTORY_NAME, directory);
+    await extractImages(files, archive, entries, directory, controls);
     return restoreBackup(
       dependencies,
       {
@@ -59,4 +60,40 @@ export async function restoreBackupFile(
       controls,
     );
   });
+}
+
+/** One corrupt entry stops the archiver, so the remaining images are then extracted separately. */
+async function extractImages(
+  files: FileService,
+  archive: Archive,
+  {rootPrefix, imageEntries}: BackupEntries,
+  outputDirectory: string,
+  controls: OperationControls,
+): Promise<void> {
+  async function tryExtractEntry(entryPath: string): Promise<boolean> {
+    try {
+      await archive.extractEntry(entryPath, outputDirectory);
+      return true;
+    } catch (error) {
+      controls.signal.throwIfAborted();
+      if (error instanceof InvalidBackupError) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  controls.onProgress({step: 'extracting'});
+  if (await tryExtractEntry(rootPrefix + IMAGE_DIRECTORY_NAME)) {
+    return;
+  }
+  await processImages(
+    imageEntries,
+    {...controls, step: 'extracting'},
+    async ({path}) => {
+      if (!(await files.pathExists(`${outputDirectory}/${path}`))) {
+        await tryExtractEntry(path);
+      }
+    },
+  );
 }

@@ -4,8 +4,13 @@ import {getImagePath} from '@/features/images/imagePaths';
 import type {ImageFile} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
-import {DATA_FILE_NAME, IMAGE_DIRECTORY_NAME} from './backupFormat';
+import {
+  DATA_FILE_NAME,
+  MAX_DATA_SIZE_BYTES,
+  assertFileSize,
+} from './backupFormat';
 import {EmptyBackupError} from './errors';
+import {listImagePaths} from './listImagePaths';
 import {
   type BackupStorage,
   type OperationControls,
@@ -17,6 +22,7 @@ export interface BackupSnapshot extends WrittenData {
   /** A staging directory that holds only data.json. */
   directory: string;
   dataPath: string;
+  dataSizeBytes: number;
 }
 
 class DamagedImagesError extends Error {
@@ -72,35 +78,25 @@ export async function verifyImages(
   controls: OperationControls,
 ): Promise<void> {
   const damagedPaths: string[] = [];
-  await processImages(
-    images,
-    {...controls, step: 'checking'},
-    async ({relativePath, sha256}) => {
-      if (
-        (await files.computeSha256(getImagePath(files, relativePath))) !==
-        sha256
-      ) {
-        damagedPaths.push(relativePath);
-      }
-    },
-  );
+  await processImages(images, {...controls, step: 'checking'}, async image => {
+    if (!(await isImageIntact(files, image))) {
+      damagedPaths.push(image.relativePath);
+    }
+  });
   if (damagedPaths.length > 0) {
     throw new DamagedImagesError(damagedPaths);
   }
 }
 
-/** Returns the paths, relative to `rootDirectory`, of the files in its image directory. */
-export async function listImagePaths(
+/** An unreadable file counts as damaged, because it would otherwise fail every backup. */
+async function isImageIntact(
   files: FileService,
-  rootDirectory: string,
-): Promise<Set<string>> {
-  const directory = `${rootDirectory}/${IMAGE_DIRECTORY_NAME}`;
-  const fileNames = (await files.pathExists(directory))
-    ? await files.listDirectory(directory)
-    : [];
-  return new Set(
-    fileNames.map(fileName => `${IMAGE_DIRECTORY_NAME}/${fileName}`),
-  );
+  {relativePath, sha256}: ImageFile,
+): Promise<boolean> {
+  const actualSha256 = await files
+    .computeSha256(getImagePath(files, relativePath))
+    .catch(() => null);
+  return actualSha256 === sha256;
 }
 
 function writeSnapshot(
@@ -127,6 +123,8 @@ function writeSnapshot(
       {...snapshot, listMarkers},
       availablePaths,
     );
-    return {...data, directory, dataPath};
+    const dataSizeBytes = await files.getFileSize(dataPath);
+    assertFileSize(dataSizeBytes, MAX_DATA_SIZE_BYTES);
+    return {...data, directory, dataPath, dataSizeBytes};
   });
 }

@@ -42,8 +42,9 @@ export async function writeBackupData(
 
   for (const mapBook of mapBooks) {
     for (const marker of await listMarkers(mapBook.id)) {
-      const availableImages = marker.images.filter(image =>
-        availablePaths.has(image.relativePath),
+      // A restore and the server both reject an empty image file.
+      const availableImages = marker.images.filter(
+        image => image.sizeBytes > 0 && availablePaths.has(image.relativePath),
       );
       images.push(...availableImages);
       missingImageCount += marker.images.length - availableImages.length;

@@ -40,7 +40,7 @@ export function CloudBackupDialog({onClose}: CloudBackupDialogProps) {
           <CountComparison
             phoneCounts={counts}
             backupCounts={latestBackup}
-            backupHeading="Last backup"
+            backupHeading="In cloud"
           />
         </NoticeSheet>
       ));

@@ -43,6 +43,7 @@ export function OperationDialog({
         title={title}
         message={formatProgress(state.progress)}
         fraction={images && images.completedCount / images.totalCount}
+        hint="Keep Pinfolio open and the screen on."
         onCancel={step === 'replacing' ? undefined : onClose}
       />
     );

@@ -3,12 +3,14 @@ import {View} from 'react-native';
 
 import type {CloudBackup} from '@/api/backups';
 import {Banner} from '@/components/Banner';
+import {useNotebookCounts} from '@/hooks/notebook';
 import {useRecentlyDeleted} from '@/hooks/recentlyDeleted';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 
 import {BackupDescription} from './BackupDescription';
 import {CloudRestoreDialog} from './CloudRestoreDialog';
 import {NoticeSheet} from './NoticeSheet';
+import {RestoreSheet} from './RestoreSheet';
 import {formatBackupTime} from './messages';
 
 interface RestoreOfferSheetProps {
@@ -19,10 +21,21 @@ interface RestoreOfferSheetProps {
 export function RestoreOfferSheet({backup, onClose}: RestoreOfferSheetProps) {
   const currentDate = useCurrentDate();
   const {data: deletedItems = []} = useRecentlyDeleted();
+  const isPhoneEmpty = useNotebookCounts().data?.mapCount === 0;
   const [isAccepted, setIsAccepted] = useState(false);
 
   if (isAccepted) {
     return <CloudRestoreDialog backup={backup} onClose={onClose} />;
+  }
+  // "Open with" can import maps while the offer is open.
+  if (!isPhoneEmpty) {
+    return (
+      <RestoreSheet
+        summary={{counts: backup, missingImageCount: 0}}
+        onConfirm={() => setIsAccepted(true)}
+        onCancel={onClose}
+      />
+    );
   }
   return (
     <NoticeSheet

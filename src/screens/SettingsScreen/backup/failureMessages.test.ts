@@ -68,6 +68,10 @@ it.each([
     buildEditedArchive(({markers}) => (markers[0].website = 'file:///a')),
   ],
   [
+    'The marker “Tram 28” has an invalid note.',
+    buildEditedArchive(({markers}) => (markers[0].note = 'n'.repeat(20_001))),
+  ],
+  [
     'The map at position 2 has an invalid name.',
     buildEditedArchive(({maps}) => (maps[1].name = '')),
   ],

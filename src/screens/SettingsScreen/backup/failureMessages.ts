@@ -11,7 +11,6 @@ import {
   EmptyBackupError,
   InvalidBackupError,
 } from '@/features/backup/errors';
-import {truncateText} from '@/models/coordinateInput/truncateText';
 import {
   InsufficientSpaceError,
   LimitExceededError,
@@ -20,8 +19,9 @@ import {
 } from '@/models/errors';
 import {formatFileSize} from '@/models/fileSize';
 import {formatCount, formatNumber} from '@/models/formatting';
+import {truncateText} from '@/models/text';
 
-const MAX_QUOTED_PATH_LENGTH = 60;
+const MAX_QUOTED_LENGTH = 100;
 const ITEM_NOUNS = {mapBook: 'map', marker: 'marker', image: 'photo'};
 const LIMIT_NOUNS = {
   mapBooks: 'map',
@@ -83,7 +83,7 @@ function describeLimit({
   addedCount,
   maxCount,
 }: LimitExceededError): string {
-  const subject = itemName === null ? 'This backup' : `“${itemName}”`;
+  const subject = itemName === null ? 'This backup' : quoteText(itemName);
   return `${subject} has ${formatCount(addedCount, LIMIT_NOUNS[limitName])}; the limit is ${maxCount}.`;
 }
 
@@ -96,7 +96,7 @@ function describeProblem(problem: BackupProblem): string {
     case 'multipleBackups':
       return 'This zip file holds more than one backup. Zip just the one you want.';
     case 'unsafePath':
-      return `This file contains an unsafe path, “${truncateText(problem.path, MAX_QUOTED_PATH_LENGTH)}”.`;
+      return `This file contains an unsafe path, ${quoteText(problem.path)}.`;
     case 'fileTooLarge':
       return `A file in this backup is ${formatFileSize(problem.sizeBytes)}; the limit is ${formatFileSize(problem.maxSizeBytes)}.`;
     case 'unreadableData':
@@ -108,7 +108,7 @@ function describeProblem(problem: BackupProblem): string {
       const name =
         itemName === null
           ? `at position ${formatNumber(itemIndex + 1)}`
-          : `“${itemName}”`;
+          : quoteText(itemName);
       return `The ${ITEM_NOUNS[itemKind]} ${name} has an invalid ${FIELD_LABELS[field] ?? field}.`;
     }
     case 'duplicateId': {
@@ -116,10 +116,10 @@ function describeProblem(problem: BackupProblem): string {
         problem.itemKind === 'image'
           ? 'A photo of'
           : `The ${ITEM_NOUNS[problem.itemKind]}`;
-      return `${subject} “${problem.itemName}” has the same ID as another item in this backup.`;
+      return `${subject} ${quoteText(problem.itemName)} has the same ID as another item in this backup.`;
     }
     case 'brokenReference':
-      return `The marker “${problem.itemName}” belongs to a map that isn’t in this backup.`;
+      return `The marker ${quoteText(problem.itemName)} belongs to a map that isn’t in this backup.`;
   }
 }
 
@@ -140,4 +140,8 @@ function describeApiError({code, status}: ApiError): string {
         ? 'This backup is no longer in the cloud.'
         : 'Cloud backup isn’t available right now. Try again in a few minutes.';
   }
+}
+
+function quoteText(text: string): string {
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
