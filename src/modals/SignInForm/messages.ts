@@ -7,7 +7,7 @@ export function getSignInErrorMessage(error: Error): string {
     return 'Signing in needs connection.';
   }
   if (error instanceof AccountMismatchError) {
-    return 'The account linked to this phone was deleted, so signing in can’t remove the lock.';
+    return 'The account linked to this phone was deleted, so signing in can’t remove the lock. Without the passcode, only reinstalling helps. That deletes your maps.';
   }
   if (error instanceof StorageFullError) {
     return 'Your phone’s storage is full. Free some space, then ask for a new code.';

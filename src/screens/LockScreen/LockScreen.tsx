@@ -5,13 +5,9 @@ import {AppFailure} from '@/components/AppFailure';
 import {Screen} from '@/components/Screen';
 import {useHasPasscodeRecord} from '@/hooks/lock';
 import {useSession} from '@/hooks/session';
-import {useCodeRequest} from '@/modals/SignInForm';
-import type {Account} from '@/models/account';
+import {PasscodeRecovery} from '@/modals/PasscodeRecovery';
 import {useServices} from '@/services/ServicesContext';
 
-import {RecoveryCodeDialog} from './components/RecoveryCodeDialog';
-import {RecoverySheet} from './components/RecoverySheet';
-import {ReinstallSheet} from './components/ReinstallSheet';
 import {MissingPasscodeSection} from './sections/MissingPasscodeSection';
 import {UnlockSection} from './sections/UnlockSection';
 
@@ -25,7 +21,6 @@ export function LockScreen({lockId, onUnlocked}: LockScreenProps) {
   const {splashScreen} = useServices();
   const {data: session, isLoadingError, refetch} = useSession();
   const recordQuery = useHasPasscodeRecord();
-  const codeRequest = useCodeRequest();
   const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
   const isRecordAbsent = recordQuery.isSuccess && !recordQuery.data;
 
@@ -43,32 +38,17 @@ export function LockScreen({lockId, onUnlocked}: LockScreenProps) {
     setIsRecoveryOpen(true);
   }
 
-  function renderRecovery(account: Account | null) {
-    const onClose = () => setIsRecoveryOpen(false);
-    if (account === null) {
-      return <ReinstallSheet onClose={onClose} />;
-    }
-    return codeRequest.sentCode === null ? (
-      <RecoverySheet
-        email={account.email}
-        codeRequest={codeRequest}
-        onClose={onClose}
-      />
-    ) : (
-      <RecoveryCodeDialog
-        sentCode={codeRequest.sentCode}
-        codeRequest={codeRequest}
-        onClose={onClose}
-      />
-    );
-  }
-
   if (isLoadingError) {
     return <AppFailure onRetry={refetch} />;
   }
   return (
     <Screen
-      overlay={isRecoveryOpen && session && renderRecovery(session.account)}>
+      overlay={
+        <PasscodeRecovery
+          isOpen={isRecoveryOpen}
+          onClose={() => setIsRecoveryOpen(false)}
+        />
+      }>
       {isRecordAbsent && session ? (
         <MissingPasscodeSection
           hasLinkedAccount={session.account !== null}

@@ -6,6 +6,7 @@ import {useLockSettings} from '@/hooks/lock';
 import {useBiometricMethod} from '@/hooks/useBiometricMethod';
 import {useSingleFlight} from '@/hooks/useSingleFlight';
 import {PasscodePrompt} from '@/modals/PasscodePrompt';
+import {ForgotPasscodeButton} from '@/modals/PasscodeRecovery';
 import {useServices} from '@/services/ServicesContext';
 
 interface UnlockSectionProps {
@@ -56,12 +57,7 @@ export function UnlockSection({
               onPress={unlockWithBiometrics}
             />
           )}
-          <Button
-            variant="text"
-            size="compact"
-            label="Forgot passcode?"
-            onPress={onForgotPasscode}
-          />
+          <ForgotPasscodeButton onPress={onForgotPasscode} />
         </View>
       }
     />

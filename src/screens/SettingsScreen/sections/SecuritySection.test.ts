@@ -1,9 +1,17 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {openSettings, seedSession} from '../../../../test/account';
+import {
+  enterEmailedCode,
+  openSettings,
+  seedSession,
+} from '../../../../test/account';
 import type {FakeServices} from '../../../../test/fakes/createFakeServices';
 import {pressButton} from '../../../../test/interactions';
-import {createLockedServices, enterPasscode} from '../../../../test/lock';
+import {
+  createLockedServices,
+  enterPasscode,
+  runInBackground,
+} from '../../../../test/lock';
 import {renderApp} from '../../../../test/renderApp';
 
 async function pressSwitch(name: string) {
@@ -15,6 +23,20 @@ async function unlockAndOpenSettings(services?: FakeServices) {
   await enterPasscode('1234');
   await pressButton('Settings');
   return app;
+}
+
+async function openChangePasscodeSignedIn() {
+  const services = await createLockedServices();
+  await seedSession(services);
+  await unlockAndOpenSettings(services);
+  await pressButton('Change passcode');
+  return services;
+}
+
+async function completeRecovery(services: FakeServices) {
+  await pressButton('Forgot passcode?');
+  await pressButton('Send code');
+  await enterEmailedCode(services);
 }
 
 it('returns to the choice when the passcodes differ', async () => {
@@ -72,6 +94,27 @@ it('disables the lock with the passcode', async () => {
 
   await pressSwitch('App lock');
   await enterPasscode('1234');
+
+  expect(
+    await screen.findByRole('switch', {name: 'App lock'}),
+  ).not.toBeChecked();
+});
+
+it('disables the lock with an emailed code from Change passcode', async () => {
+  const services = await openChangePasscodeSignedIn();
+
+  await completeRecovery(services);
+
+  expect(
+    await screen.findByRole('switch', {name: 'App lock'}),
+  ).not.toBeChecked();
+});
+
+it('closes Change passcode after a recovery on the lock screen above it', async () => {
+  const services = await openChangePasscodeSignedIn();
+  await runInBackground(services, 120_000);
+
+  await completeRecovery(services);
 
   expect(
     await screen.findByRole('switch', {name: 'App lock'}),

@@ -6,7 +6,7 @@ import {useOverlay} from '@/components/useOverlay';
 import {type CodeRequest, CodeStep, type SentCode} from '@/modals/SignInForm';
 import {maskEmail} from '@/models/lock';
 
-import {useRecoverySignIn} from '../hooks/useRecoverySignIn';
+import {useRecoverySignIn} from './useRecoverySignIn';
 
 interface RecoveryCodeDialogProps {
   sentCode: SentCode;

@@ -1,0 +1,2 @@
+export {ForgotPasscodeButton} from './ForgotPasscodeButton';
+export {PasscodeRecovery} from './PasscodeRecovery';
