@@ -1,6 +1,8 @@
 import {
+  type MutationKey,
   type UseMutationResult,
   type UseQueryResult,
+  useIsMutating,
   useMutation,
   useQuery,
   useQueryClient,
@@ -29,6 +31,8 @@ import {useDatabase, useNotebook} from './DatabaseProvider';
 import {queryKeys} from './queryKeys';
 import {useApiClient} from './useApiClient';
 import {useCurrentDate} from './useCurrentDate';
+
+const PURCHASE_MUTATION_KEY = ['purchase'];
 
 /** Null while signed out, and until the server has answered once. */
 export function useEntitlement(): UseQueryResult<Entitlement | null> {
@@ -65,7 +69,12 @@ export function usePurchaseSubscription(): UseMutationResult<
   Error,
   void
 > {
-  return useEntitlementMutation(purchaseSubscription);
+  return useEntitlementMutation(purchaseSubscription, PURCHASE_MUTATION_KEY);
+}
+
+/** Includes a purchase that outlasts the screen that started it. */
+export function useIsPurchasing(): boolean {
+  return useIsMutating({mutationKey: PURCHASE_MUTATION_KEY}) > 0;
 }
 
 export function useRestoreSubscription(): UseMutationResult<
@@ -78,6 +87,7 @@ export function useRestoreSubscription(): UseMutationResult<
 
 function useEntitlementMutation<Result>(
   changeEntitlement: (dependencies: EntitlementDependencies) => Promise<Result>,
+  mutationKey?: MutationKey,
 ): UseMutationResult<Result, Error, void> {
   const dependencies = {
     api: useApiClient(),
@@ -86,6 +96,7 @@ function useEntitlementMutation<Result>(
   };
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     mutationFn: () => changeEntitlement(dependencies),
     onSettled: () =>
       queryClient.invalidateQueries({queryKey: queryKeys.entitlement}),

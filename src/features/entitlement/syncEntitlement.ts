@@ -18,24 +18,29 @@ export interface EntitlementDependencies {
 const enqueueRequest = pLimit(1);
 
 /**
- * Resolves with whether the plan is active. If the server knows no active plan,
+ * Resolves with whether the entitlement is active. If the server has no active one,
  * it is given the store's purchase: a renewal, an approval or an earlier failed submission.
  */
 export async function syncEntitlement(
   dependencies: EntitlementDependencies,
 ): Promise<boolean> {
-  if (
-    await requestAndStore(dependencies, () =>
-      fetchEntitlement(dependencies.api),
-    )
-  ) {
+  if (await refreshEntitlement(dependencies)) {
     return true;
   }
   const purchase = await dependencies.billing.currentEntitlement();
   return purchase !== null && verifyPurchase(dependencies, purchase);
 }
 
-/** Resolves with whether the plan is active. */
+/** Stores the server's entitlement, and resolves with whether it is active. */
+export function refreshEntitlement(
+  dependencies: EntitlementDependencies,
+): Promise<boolean> {
+  return requestAndStore(dependencies, () =>
+    fetchEntitlement(dependencies.api),
+  );
+}
+
+/** Resolves with whether the entitlement is active. */
 export function verifyPurchase(
   dependencies: EntitlementDependencies,
   {purchaseToken}: StorePurchase,

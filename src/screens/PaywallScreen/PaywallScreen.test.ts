@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   enterEmailedCode,
@@ -6,6 +6,11 @@ import {
   openSettingsSignedIn,
   requestCode,
 } from '../../../test/account';
+import {ACTIVE_ENTITLEMENT} from '../../../test/fakeApi/FakeEntitlements';
+import {
+  createErrorResponse,
+  createResponse,
+} from '../../../test/fakeApi/responses';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton} from '../../../test/interactions';
 
@@ -89,6 +94,77 @@ it('retries an unconfirmed purchase without charging again', async () => {
   await screen.findByText('You’re subscribed');
 
   expect(purchase).toHaveBeenCalledTimes(1);
+});
+
+it('does not charge again while the server reports the store’s purchase as expired', async () => {
+  const {api, billing} = await openPaywall();
+  const purchase = jest.spyOn(billing, 'purchase');
+  api.routes[PURCHASE_ROUTE] = () =>
+    createResponse<'Entitlement'>({...ACTIVE_ENTITLEMENT, status: 'expired'});
+  billing.purchaseToken = 'earlier-purchase';
+
+  await pressButton('Subscribe');
+  await screen.findByText(/^Your purchase went through/);
+
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+it('does not report a paid purchase as failed when its submission fails again', async () => {
+  const {api, billing} = await openPaywall();
+  api.routes[PURCHASE_ROUTE] = () =>
+    createErrorResponse(503, 'purchases_unavailable');
+  billing.purchaseToken = 'earlier-purchase';
+
+  await pressButton('Subscribe');
+
+  expect(
+    await screen.findByText(/^Your purchase went through/),
+  ).toBeOnTheScreen();
+});
+
+it('charges once for a double tap on Subscribe', async () => {
+  const {billing} = await openPaywall();
+  billing.billingOutcome = 'pending';
+  const purchase = jest.spyOn(billing, 'purchase');
+  const button = await screen.findByRole('button', {
+    name: 'Subscribe',
+    disabled: false,
+  });
+
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
+  await screen.findByText(/^Waiting for approval/);
+
+  expect(purchase).toHaveBeenCalledTimes(1);
+});
+
+it('keeps Subscribe busy when the paywall reopens during a purchase', async () => {
+  const {billing} = await openPaywall();
+  const purchase = jest
+    .spyOn(billing, 'purchase')
+    .mockReturnValue(new Promise(() => {}));
+  await pressButton('Subscribe');
+  await waitFor(() => expect(purchase).toHaveBeenCalled());
+
+  await pressButton('Close');
+  await pressButton('Upgrade');
+
+  expect(await screen.findByRole('button', {name: 'Subscribe'})).toBeBusy();
+});
+
+it('reports a failed restore when the build has no store', async () => {
+  const services = createFakeServices();
+  services.billing.billingOutcome = 'unavailable';
+  services.api.routes['GET /entitlement'] = () => 'disconnect';
+  await openPaywall(services);
+
+  await pressButton('Restore Purchases');
+
+  expect(
+    await screen.findByText('Restoring purchases needs connection.'),
+  ).toBeOnTheScreen();
 });
 
 it('says so when the build has no store', async () => {

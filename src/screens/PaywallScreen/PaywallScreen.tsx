@@ -1,6 +1,6 @@
 import {useAtom} from 'jotai';
 import {useEffect} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {pendingPaidActionAtom} from '@/atoms/paidAction';
@@ -15,8 +15,12 @@ import {HeroSection} from './sections/HeroSection';
 import {PurchaseSection} from './sections/PurchaseSection';
 import {SubscribedSection} from './sections/SubscribedSection';
 
+/** On a shorter screen, the full layout would push the buttons out of view. */
+const MIN_HEIGHT_FOR_FULL_LAYOUT = 740;
+
 export function PaywallScreen({navigation}: RouteProps<'Paywall'>) {
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_LAYOUT;
   const hasPlan = useHasPlan();
   const [pendingAction, setPendingAction] = useAtom(pendingPaidActionAtom);
 
@@ -32,11 +36,11 @@ export function PaywallScreen({navigation}: RouteProps<'Paywall'>) {
       <LightStatusBar />
       <TopBar dismissKind="close" color="white" onDismiss={navigation.goBack} />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <HeroSection />
+        <HeroSection isCompact={isCompact} />
         <View
           style={{paddingBottom: insets.bottom}}
           className="grow justify-between gap-4 rounded-t-sheet bg-background px-5 pt-4">
-          <BenefitsSection />
+          <BenefitsSection isCompact={isCompact} />
           {hasPlan ? (
             <SubscribedSection onContinue={resumePendingAction} />
           ) : (

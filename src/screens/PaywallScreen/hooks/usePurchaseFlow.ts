@@ -9,11 +9,13 @@ import {
 } from '@/features/entitlement/messages';
 import {
   useBillingProduct,
+  useIsPurchasing,
   usePurchaseSubscription,
   useRestoreSubscription,
 } from '@/hooks/entitlement';
 import {useSession} from '@/hooks/session';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {useSingleFlight} from '@/hooks/useSingleFlight';
 
 interface Notice {
   tone: 'info' | 'error';
@@ -39,6 +41,7 @@ export function usePurchaseFlow(): PurchaseFlow {
   const isSignedIn = useSession().data?.status === 'signedIn';
   const productQuery = useBillingProduct();
   const purchase = usePurchaseSubscription();
+  const isPurchasing = useIsPurchasing();
   const restore = useRestoreSubscription();
   const isUnavailable = productQuery.data === null;
 
@@ -48,20 +51,27 @@ export function usePurchaseFlow(): PurchaseFlow {
     navigation.navigate('SignIn');
   }
 
-  function startMutation(mutation: typeof purchase | typeof restore) {
+  async function runMutation(mutation: typeof purchase | typeof restore) {
     if (!isSignedIn) {
       openSignIn();
       return;
     }
     purchase.reset();
     restore.reset();
-    mutation.mutate(undefined, {
-      onError: error => hasErrorCode(error, 'unauthorized') && openSignIn(),
+    // getNotice reports every other error.
+    await mutation.mutateAsync().catch(error => {
+      if (hasErrorCode(error, 'unauthorized') && navigation.isFocused()) {
+        openSignIn();
+      }
     });
   }
 
+  const startPurchase = useSingleFlight(() => runMutation(purchase));
+  const startRestore = useSingleFlight(() => runMutation(restore));
+
   function getNotice(): Notice | null {
-    if (isUnavailable) {
+    // Restoring from the account needs no store, so its failure is still reported.
+    if (isUnavailable && !restore.isError) {
       return {tone: 'info', message: OUTCOME_MESSAGES.unavailable};
     }
     if (!isOnline) {
@@ -90,13 +100,13 @@ export function usePurchaseFlow(): PurchaseFlow {
     const signedInLabel = isRetry ? 'Try again' : 'Subscribe';
     return {
       label: isSignedIn ? signedInLabel : 'Sign in to subscribe',
-      isBusy: purchase.isPending,
+      isBusy: isPurchasing,
       isDisabled:
         !productQuery.data ||
         !isOnline ||
         restore.isPending ||
         purchase.data === 'pending',
-      onPress: () => startMutation(purchase),
+      onPress: startPurchase,
     };
   }
 
@@ -106,8 +116,8 @@ export function usePurchaseFlow(): PurchaseFlow {
     restoreButton: {
       label: 'Restore Purchases',
       isBusy: restore.isPending,
-      isDisabled: !isOnline || purchase.isPending,
-      onPress: () => startMutation(restore),
+      isDisabled: !isOnline || isPurchasing,
+      onPress: startRestore,
     },
   };
 }

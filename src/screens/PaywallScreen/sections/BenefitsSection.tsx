@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
@@ -10,7 +11,7 @@ const BENEFITS = [
   {
     glyph: CloudUpload,
     title: 'Cloud backup',
-    description: 'Maps and photos, safe for a new phone',
+    description: 'Your maps and photos, kept safe',
   },
   {
     glyph: FileSpreadsheet,
@@ -24,14 +25,21 @@ const BENEFITS = [
   },
 ];
 
-export function BenefitsSection() {
+interface BenefitsSectionProps {
+  isCompact: boolean;
+}
+
+export function BenefitsSection({isCompact}: BenefitsSectionProps) {
   return (
     <View>
       {BENEFITS.map(({glyph, title, description}) => (
         <View
           key={title}
           accessible
-          className="min-h-16 flex-row items-center gap-3 py-1">
+          className={clsx(
+            'flex-row items-center gap-3',
+            isCompact ? 'py-1' : 'py-2.5',
+          )}>
           <View className="h-11 w-11 items-center justify-center rounded-xl bg-accentSoft">
             <Icon glyph={glyph} color="accent" />
           </View>

@@ -1,17 +1,16 @@
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {MapTileFan} from '@/components/MapTileFan';
 
-/** On a shorter screen, the illustration would push the price out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+interface HeroSectionProps {
+  isCompact: boolean;
+}
 
-export function HeroSection() {
-  const {height} = useWindowDimensions();
-
+export function HeroSection({isCompact}: HeroSectionProps) {
   return (
     <View className="items-center px-5 pb-5">
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <MapTileFan />}
+      {!isCompact && <MapTileFan />}
       <AppText
         role="heading"
         variant="title"

@@ -24,9 +24,9 @@ export function PurchaseSection() {
         </AppText>
       )}
       <Button {...subscribeButton} />
-      <View>
+      <View className="gap-1">
         <AppText variant="caption" color="textTertiary" className="text-center">
-          Renews monthly. Cancel any time in your app store.
+          Renews monthly. Cancel in your app store.
         </AppText>
         <Button {...restoreButton} variant="text" size="compact" />
       </View>
