@@ -37,8 +37,15 @@ export function CodeStep({
   function submitCode(completeCode: string) {
     signIn.mutate(
       {email: sentCode.email, code: completeCode},
-      {onSuccess: onSignedIn},
+      {onSuccess: onSignedIn, onError: clearRejectedCode},
     );
+  }
+
+  // A full input ignores typing, paste and autofill.
+  function clearRejectedCode(error: Error) {
+    if (hasErrorCode(error, 'invalid_code')) {
+      setCode('');
+    }
   }
 
   function changeCode(nextCode: string) {
@@ -53,7 +60,8 @@ export function CodeStep({
   }
 
   function resendCode() {
-    changeCode('');
+    signIn.reset();
+    setCode('');
     codeRequest.sendCode(sentCode.email);
   }
 
@@ -65,7 +73,7 @@ export function CodeStep({
         <Button
           label="Sign in"
           isBusy={signIn.isPending}
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRejected}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
           onPress={() => submitCode(code)}
         />
       }>
@@ -79,6 +87,7 @@ export function CodeStep({
             variant="text"
             size="compact"
             label="Change"
+            isDisabled={signIn.isPending}
             onPress={onChangeEmail}
             className="-mr-2"
           />
@@ -96,6 +105,7 @@ export function CodeStep({
         <ResendButton
           resendTimeMs={sentCode.resendTimeMs}
           isBusy={codeRequest.isSending}
+          isDisabled={signIn.isPending}
           onPress={resendCode}
         />
       </View>

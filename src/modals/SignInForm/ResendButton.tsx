@@ -6,12 +6,14 @@ import {formatCountdown} from '@/models/formatting';
 interface ResendButtonProps {
   resendTimeMs: number;
   isBusy: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
 export function ResendButton({
   resendTimeMs,
   isBusy,
+  isDisabled,
   onPress,
 }: ResendButtonProps) {
   const secondsRemaining = useSecondsRemaining(resendTimeMs);
@@ -29,6 +31,7 @@ export function ResendButton({
       size="compact"
       label="Resend code"
       isBusy={isBusy}
+      isDisabled={isDisabled}
       onPress={onPress}
       className="-ml-2 self-start"
     />

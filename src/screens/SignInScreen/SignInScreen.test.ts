@@ -102,6 +102,27 @@ it('reports a wrong code', async () => {
   ).toBeOnTheScreen();
 });
 
+it('clears a wrong code, so that the next can be pasted', async () => {
+  await openSignIn();
+  await requestCode();
+
+  await fillField('6-digit code', '000000');
+  await screen.findByText('That code is wrong or has expired.');
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('disables Change while the code is being verified', async () => {
+  const {services} = await openSignIn();
+  services.api.routes['POST /auth/verify'] = () => new Promise(() => {});
+  await requestCode();
+
+  await enterEmailedCode(services);
+  await screen.findByRole('button', {name: 'Sign in', busy: true});
+
+  expect(screen.getByRole('button', {name: 'Change'})).toBeDisabled();
+});
+
 it('reports a locked address', async () => {
   const {services} = await openSignIn();
   services.api.routes['POST /auth/verify'] = () =>
