@@ -17,7 +17,7 @@ export interface SessionDependencies {
 
 type SessionStorage = Omit<SessionDependencies, 'api'>;
 
-/** A token without an account row is left from an earlier installation, and is never used. */
+/** A token without an account row is never used. An earlier installation or a failed deletion can leave one. */
 export async function readSessionToken({
   notebook,
   secureStorage,
@@ -105,6 +105,9 @@ async function unlinkAccount({
   notebook,
   secureStorage,
 }: SessionStorage): Promise<void> {
-  await secureStorage.deleteItem('sessionToken');
   await notebook.database.runTransaction(deleteAccountRow);
+  // A token without an account row is never used, and each launch retries its deletion.
+  await secureStorage
+    .deleteItem('sessionToken')
+    .catch(error => console.warn('Failed to delete the session token', error));
 }

@@ -38,6 +38,13 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
     });
   }
 
+  // A sent request cannot be cancelled, and closing would suggest that it was.
+  function closeUnlessDeleting() {
+    if (!deleteAccount.isPending) {
+      onClose();
+    }
+  }
+
   return (
     <ConfirmSheet
       title="Delete your account?"
@@ -48,7 +55,7 @@ export function DeleteAccountSheet({onClose}: DeleteAccountSheetProps) {
         deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined
       }
       onConfirm={confirmDelete}
-      onCancel={onClose}>
+      onCancel={closeUnlessDeleting}>
       <RecoveryWarning />
     </ConfirmSheet>
   );

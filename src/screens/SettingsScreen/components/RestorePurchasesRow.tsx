@@ -20,16 +20,21 @@ export function RestorePurchasesRow() {
   const restore = useRestoreSubscription();
   const showToast = useShowToast();
 
+  function openSignIn() {
+    showToast('Sign in to restore your purchases');
+    navigation.navigate('SignIn');
+  }
+
   function restorePurchases() {
     if (session?.status !== 'signedIn') {
-      navigation.navigate('SignIn');
+      openSignIn();
       return;
     }
     restore.mutate(undefined, {
       onSuccess: outcome => showToast(OUTCOME_MESSAGES[outcome]),
       onError: error =>
         hasErrorCode(error, 'unauthorized')
-          ? navigation.navigate('SignIn')
+          ? openSignIn()
           : showToast(getRestoreErrorMessage(error)),
     });
   }

@@ -30,6 +30,29 @@ it('signs out on the phone while the server does not answer', async () => {
   revocation.resolve({status: 204});
 });
 
+it('signs out when secure storage cannot delete the token', async () => {
+  const {services} = await openSettingsSignedIn();
+  jest.spyOn(console, 'warn').mockImplementation();
+  services.secureStorage.isWriteFailing = true;
+
+  await pressAndConfirm('Sign out');
+
+  expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
+});
+
+it('ignores Cancel once the deletion request has been sent', async () => {
+  const {services} = await openSettingsSignedIn();
+  const deletion = Promise.withResolvers<{status: number}>();
+  services.api.routes['DELETE /account'] = () => deletion.promise;
+  await pressAndConfirm('Delete account');
+  await screen.findByRole('button', {name: 'Delete account', busy: true});
+
+  await pressButton('Cancel');
+  deletion.resolve({status: 204});
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+});
+
 it('deletes the account on the server', async () => {
   const {services} = await openSettingsSignedIn();
 

@@ -27,7 +27,10 @@ export function ProfileSection() {
           />
         </View>
         <View className="flex-1">
-          <AppText variant="bodyStrong">
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={1}
+            ellipsizeMode="middle">
             {session?.account?.email ?? 'Not signed in'}
           </AppText>
           <AppText variant="footnote" color="textSecondary">

@@ -87,3 +87,27 @@ it('reports an ended session after a 401 at launch', async () => {
 
   expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
 });
+
+it('asks for a sign-in when the session has expired during the grace period', async () => {
+  const services = createFakeServices();
+  await seedPaidSession(services);
+  services.api.auth.userIdsByToken.clear();
+  services.clock.setCurrentDate(new Date('2026-06-03T12:00:00Z'));
+
+  await openSettings(services);
+
+  expect(
+    await screen.findByText('Sign in by 7 Jun to keep paid features'),
+  ).toBeOnTheScreen();
+});
+
+it('explains why Restore Purchases opens sign-in', async () => {
+  await openSettings();
+
+  await pressButton('Restore Purchases');
+  await screen.findByLabelText('Email');
+
+  expect(
+    screen.getByText('Sign in to restore your purchases'),
+  ).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import {P, match} from 'ts-pattern';
 
 import {useEntitlement, useHasPlan} from '@/hooks/entitlement';
+import {useSession} from '@/hooks/session';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 import {getGraceEndDate} from '@/models/entitlement';
 import {formatDate} from '@/models/formatting';
@@ -18,6 +19,8 @@ export function SubscriptionSection() {
   const {data: entitlement} = useEntitlement();
   const hasPlan = useHasPlan();
   const currentDate = useCurrentDate();
+  const {data: session} = useSession();
+  const requiredAction = session?.status === 'expired' ? 'Sign in' : 'Connect';
 
   const statusText = match(entitlement)
     .with(
@@ -27,7 +30,7 @@ export function SubscriptionSection() {
     .with(
       {status: 'grace', expiresAt: P.string},
       ({expiresAt}) =>
-        `Connect by ${formatDate(getGraceEndDate(expiresAt), currentDate)} to keep paid features`,
+        `${requiredAction} by ${formatDate(getGraceEndDate(expiresAt), currentDate)} to keep paid features`,
     )
     .with({status: 'expired'}, () => 'Your plan has ended. Your maps are safe.')
     .otherwise(() => 'Not subscribed');
