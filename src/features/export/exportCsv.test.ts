@@ -1,6 +1,8 @@
 import {parse} from 'csv-parse/sync';
 import {readFileSync} from 'node:fs';
 
+import {StorageFullError} from '@/models/errors';
+
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {runWithNotebook, seedMapBook, seedMarker} from '../../../test/seed';
 import {exportCsv} from './exportCsv';
@@ -73,4 +75,17 @@ it('writes coordinates as plain decimals', async () => {
   const row = await exportAndParseRow({latitude: -33.8568, longitude: 5e-7});
 
   expect(row).toMatchObject({latitude: '-33.8568', longitude: '0.0000005'});
+});
+
+it('rejects with StorageFullError when the disk is full', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.files, 'writeText')
+    .mockRejectedValue(new Error('ENOSPC: no space left on device'));
+
+  const exporting = runWithNotebook(services, notebook =>
+    exportCsv(notebook, services.files),
+  );
+
+  await expect(exporting).rejects.toThrow(StorageFullError);
 });

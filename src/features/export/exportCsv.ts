@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import {readNotebookSnapshot} from '@/database/notebookRepository';
 import type {Notebook} from '@/features/notebook/notebook';
 import {formatDegrees} from '@/models/coordinate';
+import {translateStorageError} from '@/models/errors';
 import type {Marker} from '@/models/marker';
 import type {FileService} from '@/services/FileService';
 import type {OutgoingFile} from '@/services/ShareService';
@@ -34,8 +35,20 @@ export async function exportCsv(
   files: FileService,
 ): Promise<OutgoingFile> {
   const date = dayjs(notebook.getTimestamp()).format('YYYY-MM-DD');
-  const path = await createExportPath(files, `pinfolio-markers-${date}.csv`);
+  try {
+    const path = await createExportPath(files, `pinfolio-markers-${date}.csv`);
+    await writeCsvFile(notebook, files, path);
+    return {path, mimeType: 'text/csv'};
+  } catch (error) {
+    throw translateStorageError(error);
+  }
+}
 
+async function writeCsvFile(
+  notebook: Notebook,
+  files: FileService,
+  path: string,
+): Promise<void> {
   await readNotebookSnapshot(
     notebook.database,
     async ({mapBooks, listMarkers}) => {
@@ -51,7 +64,6 @@ export async function exportCsv(
       }
     },
   );
-  return {path, mimeType: 'text/csv'};
 }
 
 function formatRows(rows: string[][]): string {
