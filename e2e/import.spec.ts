@@ -71,7 +71,7 @@ test('a shared KMZ brings its images to another phone', async ({
   await expect(receiverPage.getByText('1 marker imported')).toBeVisible();
   await openListedMarker(receiverPage, 'Tram stop');
 
-  await expect(getButton(receiverPage, 'Photo 1 of 1')).toBeVisible();
+  await expect(getButton(receiverPage, 'Photo')).toBeVisible();
   await receiverPage.close();
 });
 

@@ -7,7 +7,7 @@ const MAX_INPUT_LENGTH = 20_000;
 /** Spaces separate tokens, except in the label of `geo:0,0?q=1,2(Old Mill)`. */
 const TOKENS = /(?:\d ?\([^()\n]{0,200}\)|\S)+/g;
 const ENCLOSED_TOKEN = /^[(<["“](.+)[)>\]"”]$/;
-const MARKDOWN_LINK = /^.*?\]\((.+)\)$/;
+const MARKDOWN_LINK = /^[^\]]*\]\((.+)\)$/;
 /** As in "here:https://…", and in languages that are written without spaces. */
 const TEXT_BEFORE_URL = /^[^/?]*?(?=https?:\/\/)/i;
 /** Wikipedia separates two notations of one position with a spaced slash. */
