@@ -2,7 +2,7 @@ import {assertWithinLimit} from '@/models/errors';
 import type {Marker} from '@/models/marker';
 import {getTagName} from '@/models/tag';
 
-import {IN_JSON_ARRAY, type Transaction} from './database';
+import {IN_JSON_ARRAY, type Transaction, selectCount} from './database';
 import {
   assertMarkerCapacity,
   setMapBookUpdatedAt,
@@ -15,32 +15,32 @@ import {insertMissingTags} from './tagRepository';
 /** An absent property keeps each marker's own value. */
 export type IconChanges = Partial<Pick<Marker, 'iconId' | 'iconColour'>>;
 
+export interface MarkerMove {
+  markerIds: readonly string[];
+  sourceMapId: string;
+  mapId: string;
+}
+
 export async function moveMarkerRows(
   transaction: Transaction,
-  markerIds: readonly string[],
-  mapId: string,
+  {markerIds, sourceMapId, mapId}: MarkerMove,
   timestamp: string,
 ): Promise<void> {
-  const rows = await transaction.selectRows<{
-    insertionOrder: number;
-    sourceMapId: string;
-  }>(
-    `SELECT insertion_order AS insertionOrder, map_id AS sourceMapId
-     FROM markers WHERE id ${IN_JSON_ARRAY} AND map_id <> ?`,
-    [JSON.stringify(markerIds), mapId],
-  );
-  await assertMarkerCapacity(
+  // The unary + makes SQLite read one range of markers_by_map, and not a
+  // different page of the index of random ids for each marker.
+  const condition = `map_id = ? AND +id ${IN_JSON_ARRAY}`;
+  const parameters = [sourceMapId, JSON.stringify(markerIds)];
+  const movedCount = await selectCount(
     transaction,
-    rows.map(() => mapId),
+    `SELECT count(*) AS count FROM markers WHERE ${condition}`,
+    parameters,
   );
-  for (const id of new Set([mapId, ...rows.map(row => row.sourceMapId)])) {
-    await setMapBookUpdatedAt(transaction, id, timestamp);
-  }
-  // Updating by primary key avoids a second pass over the index of random ids.
+  await assertMarkerCapacity(transaction, Array(movedCount).fill(mapId));
+  await setMapBookUpdatedAt(transaction, sourceMapId, timestamp);
+  await setMapBookUpdatedAt(transaction, mapId, timestamp);
   await transaction.execute(
-    `UPDATE markers SET map_id = ?, updated_at = ?
-     WHERE insertion_order ${IN_JSON_ARRAY}`,
-    [mapId, timestamp, JSON.stringify(rows.map(row => row.insertionOrder))],
+    `UPDATE markers SET map_id = ?, updated_at = ? WHERE ${condition}`,
+    [mapId, timestamp, ...parameters],
   );
 }
 

@@ -1,6 +1,7 @@
+import type {MarkerMove} from '@/database/markerSelectionRepository';
 import {
   type IconUpdate,
-  type MarkerTransfer,
+  type MarkerCopy,
   type TagAddition,
   type TagRemoval,
   addTag,
@@ -13,11 +14,11 @@ import {deleteMarkers} from '@/features/notebook/markers';
 
 import {type NotebookMutation, useNotebookMutation} from './notebook';
 
-export function useMoveMarkers(): NotebookMutation<MarkerTransfer> {
+export function useMoveMarkers(): NotebookMutation<MarkerMove> {
   return useNotebookMutation(moveMarkers);
 }
 
-export function useCopyMarkers(): NotebookMutation<MarkerTransfer> {
+export function useCopyMarkers(): NotebookMutation<MarkerCopy> {
   return useNotebookMutation(copyMarkers);
 }
 

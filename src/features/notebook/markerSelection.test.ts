@@ -42,7 +42,7 @@ async function openNotebookWithSelection() {
     ...context,
     first,
     markerIds,
-    transfer: {markerIds, mapId: target.id},
+    transfer: {markerIds, sourceMapId: mapId, mapId: target.id},
   };
 }
 

@@ -6,6 +6,7 @@ import {insertMarkers} from '@/database/markerInsertion';
 import {findMarkersWithImages} from '@/database/markerRepository';
 import {
   type IconChanges,
+  type MarkerMove,
   addTagRows,
   moveMarkerRows,
   removeTagRows,
@@ -22,24 +23,24 @@ interface MarkerSelection {
   markerIds: readonly string[];
 }
 
-export type MarkerTransfer = MarkerSelection & {mapId: string};
+export type MarkerCopy = MarkerSelection & {mapId: string};
 export type TagAddition = MarkerSelection & {displayName: string};
 export type TagRemoval = MarkerSelection & {tagName: string};
 export type IconUpdate = MarkerSelection & IconChanges;
 
 export function moveMarkers(
   {database, getTimestamp}: Notebook,
-  {markerIds, mapId}: MarkerTransfer,
+  move: MarkerMove,
 ): Promise<void> {
   return database.runTransaction(transaction =>
-    moveMarkerRows(transaction, markerIds, mapId, getTimestamp()),
+    moveMarkerRows(transaction, move, getTimestamp()),
   );
 }
 
 /** Each copy gets image files of its own. */
 export function copyMarkers(
   notebook: Notebook,
-  {markerIds, mapId}: MarkerTransfer,
+  {markerIds, mapId}: MarkerCopy,
 ): Promise<void> {
   const {database, imageStore} = notebook;
   return imageStore.runWithRemovalDeferred(async () => {
