@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
-import {assertWithinLimit} from '@/models/errors';
+import {NotFoundError, assertWithinLimit} from '@/models/errors';
 import type {ImageFile, ImageSize, MarkerImage} from '@/models/markerImage';
 
 import {
@@ -68,6 +68,17 @@ export async function filterUnreferencedPaths(
     [JSON.stringify(relativePaths)],
   );
   return rows.map(row => row.value);
+}
+
+/** Rejects with NotFoundError unless a row refers to each of `relativePaths`. */
+export async function assertPathsReferenced(
+  reader: DatabaseReader,
+  relativePaths: readonly string[],
+): Promise<void> {
+  const [path] = await filterUnreferencedPaths(reader, relativePaths);
+  if (path !== undefined) {
+    throw new NotFoundError(`No row refers to relativePath ${path}`);
+  }
 }
 
 /**

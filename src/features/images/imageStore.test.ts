@@ -172,6 +172,16 @@ describe('removeUnreferencedFiles', () => {
     expect(await listImageFiles(services)).toEqual([image.relativePath]);
   });
 
+  it('checks at most 500 paths in one query', async () => {
+    const {database, imageStore} = await openTestNotebook();
+    const paths = Array.from({length: 501}, (_, index) => `images/${index}`);
+    const selectRows = jest.spyOn(database, 'selectRows');
+
+    await imageStore.removeUnreferencedFiles(paths);
+
+    expect(selectRows).toHaveBeenCalledTimes(2);
+  });
+
   it('logs a file that it cannot delete and continues', async () => {
     const {services, imageStore} = await openTestNotebook();
     await seedOrphanFile(services);

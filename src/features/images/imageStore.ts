@@ -15,8 +15,13 @@ import {type ThumbnailCache, createThumbnailCache} from './thumbnailCache';
 
 export type {ImageDraft};
 
+/** Bounds the time for which one reference check holds the database queue. */
+const PATHS_PER_BATCH = 500;
+
 export interface ImageStore extends ThumbnailCache {
   createDraft(): ImageDraft;
+  /** Returns the members of `relativePaths` that no unreleased ImageDraft holds. */
+  excludeDraftPaths(relativePaths: readonly string[]): string[];
   /** Rejects with NotFoundError if the file is missing. */
   getImageUri(relativePath: string): Promise<string>;
   /** Rejects with InsufficientSpaceError unless `sizeBytes` more can be stored. */
@@ -60,24 +65,31 @@ export function createImageStore(
     }
     await enqueueRemoval(async () => {
       const paths = candidatePaths ?? (await listStoredPaths(files));
-      // A reference passes from a draft to a row and never back, so checking
-      // drafts before rows cannot miss a file that is saved in between.
-      const nonDraftPaths = paths.filter(
-        path => findDraftImage(path) === undefined,
-      );
-      const unreferencedPaths = await filterUnreferencedPaths(
-        database,
-        nonDraftPaths,
-      );
-      // A deferral that starts after this check cannot read a row for these paths.
-      if (deferralCount > 0) {
-        deferredPathLists.push(unreferencedPaths);
-        return;
-      }
-      for (const path of unreferencedPaths) {
-        await deleteImage(path).catch(logRemovalFailure);
+      for (let index = 0; index < paths.length; index += PATHS_PER_BATCH) {
+        await removeBatch(paths.slice(index, index + PATHS_PER_BATCH));
       }
     }).catch(logRemovalFailure);
+  }
+
+  async function removeBatch(paths: readonly string[]): Promise<void> {
+    // A reference passes from a draft to a row and never back, so checking
+    // drafts before rows cannot miss a file that is saved in between.
+    const unreferencedPaths = await filterUnreferencedPaths(
+      database,
+      excludeDraftPaths(paths),
+    );
+    // A deferral that starts after this check cannot read a row for these paths.
+    if (deferralCount > 0) {
+      deferredPathLists.push(unreferencedPaths);
+      return;
+    }
+    for (const path of unreferencedPaths) {
+      await deleteImage(path).catch(logRemovalFailure);
+    }
+  }
+
+  function excludeDraftPaths(relativePaths: readonly string[]): string[] {
+    return relativePaths.filter(path => findDraftImage(path) === undefined);
   }
 
   async function deleteImage(relativePath: string): Promise<void> {
@@ -97,6 +109,7 @@ export function createImageStore(
   return {
     ...createThumbnailCache(services, getImageSize),
     createDraft,
+    excludeDraftPaths,
     removeUnreferencedFiles,
     assertFreeSpace: sizeBytes => assertFreeSpace(files, sizeBytes),
     async getImageUri(relativePath) {

@@ -4,7 +4,7 @@ import {findMapBook} from '@/database/mapBookRepository';
 import {findMarker, listMarkers} from '@/database/markerRepository';
 import {NotFoundError, StorageFullError} from '@/models/errors';
 
-import {buildMarkerFields} from '../../../test/fields';
+import {buildMapBookFields, buildMarkerFields} from '../../../test/fields';
 import {openTestNotebook} from '../../../test/openTestNotebook';
 import {
   listImageFiles,
@@ -13,6 +13,7 @@ import {
   simulateFullDatabase,
 } from '../../../test/seed';
 import {createMarker, deleteMarkers, updateMarker} from './markers';
+import {replaceNotebook} from './replaceNotebook';
 
 it('stores every field of a marker as text or number', async () => {
   const {notebook, database, mapId} = await openTestNotebook();
@@ -79,16 +80,33 @@ it('accepts only one of two concurrent markers when the map has 99', async () =>
 });
 
 it('rejects an image when the marker has 100', async () => {
-  const {services, notebook, mapId} = await openTestNotebook();
+  const {services, notebook, imageStore, mapId} = await openTestNotebook();
   const marker = await seedMarker(services, mapId, {imageCount: 100});
   const images = [
     ...marker.images,
-    {...marker.images[0]!, relativePath: 'images/new.jpg'},
+    await imageStore.createDraft().copyImage(marker.images[0]!),
   ];
 
   const update = updateMarker(notebook, marker.id, {...marker, images});
 
   await expect(update).rejects.toMatchObject({limitName: 'images'});
+});
+
+it('rejects an edit whose images were replaced after it began', async () => {
+  const {services, notebook, imageStore, mapId} = await openTestNotebook();
+  const marker = await seedMarker(services, mapId, {imageCount: 1});
+  const draft = imageStore.createDraft();
+  const restoredImage = await draft.copyImage(marker.images[0]!);
+  await replaceNotebook(notebook, {
+    mapBooks: [{...buildMapBookFields(), id: mapId}],
+    markers: [{...marker, images: [restoredImage]}],
+  });
+  await draft.release();
+
+  const update = updateMarker(notebook, marker.id, marker);
+
+  await expect(update).rejects.toBeInstanceOf(NotFoundError);
+  expect(await listImageFiles(services)).toEqual([restoredImage.relativePath]);
 });
 
 it('rejects a marker for a map that does not exist', async () => {
