@@ -1,5 +1,4 @@
 import {listDestinationMaps} from '@/database/destinationRepository';
-import {loadNotebookContents} from '@/database/notebookRepository';
 import {commitImport} from '@/features/import/commitImport';
 import {stageDocument} from '@/features/import/importFiles';
 import {type Destination, createImportPlan} from '@/features/import/importPlan';
@@ -7,6 +6,7 @@ import {readImportSource} from '@/features/import/readImportSource';
 import type {ProgressControls} from '@/models/progress';
 
 import type {FakeServices} from './fakes/createFakeServices';
+import {loadNotebookContents} from './loadNotebookContents';
 import {runWithNotebook} from './seed';
 
 export function buildControls(

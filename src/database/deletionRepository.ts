@@ -38,6 +38,12 @@ export async function deleteMapBookRows(
      SELECT ${COPIED_MAP_BOOK_COLUMNS}, ? FROM map_books WHERE id = ?`,
     [timestamp, mapId],
   );
+  // The map may have been renamed since these markers were deleted.
+  await transaction.execute(
+    `UPDATE deleted_markers SET map_name = map_books.name FROM map_books
+     WHERE map_books.id = map_id AND map_id = ? AND deleted_with_map_id IS NULL`,
+    [mapId],
+  );
   const markers = await transaction.selectRows<{id: string}>(
     'SELECT id FROM markers WHERE map_id = ?',
     [mapId],

@@ -1,6 +1,6 @@
 import type {MapBookSummary} from '@/models/mapBook';
 import type {MarkerWithImages} from '@/models/marker';
-import type {NotebookContents, NotebookCounts} from '@/models/notebookContents';
+import type {NotebookCounts} from '@/models/notebookContents';
 import type {Tag} from '@/models/tag';
 
 import {
@@ -14,7 +14,7 @@ import {listMapBooks} from './mapBookRepository';
 import {listMarkersWithImages} from './markerRepository';
 import {listTags} from './tagRepository';
 
-/** Maps and markers are oldest first, as in NotebookContents. */
+/** Maps and markers are oldest first, so inserting them again keeps their order. */
 export interface NotebookSnapshot {
   mapBooks: MapBookSummary[];
   tags: Tag[];
@@ -36,22 +36,6 @@ export function readNotebookSnapshot<Result>(
       tags: await listTags(transaction),
       listMarkers: mapId => listMarkersWithImages(transaction, mapId),
     }),
-  );
-}
-
-/** Loads a whole snapshot, whose notes can take 100 MB. */
-export function loadNotebookContents(
-  database: Database,
-): Promise<NotebookContents> {
-  return readNotebookSnapshot(
-    database,
-    async ({mapBooks, tags, listMarkers}) => {
-      const markers: MarkerWithImages[] = [];
-      for (const {id} of mapBooks) {
-        markers.push(...(await listMarkers(id)));
-      }
-      return {mapBooks, markers, tags};
-    },
   );
 }
 

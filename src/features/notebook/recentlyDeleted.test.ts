@@ -1,11 +1,10 @@
 import {findMarker} from '@/database/markerRepository';
-import {
-  getNotebookCounts,
-  loadNotebookContents,
-} from '@/database/notebookRepository';
+import {getNotebookCounts} from '@/database/notebookRepository';
 import {NotFoundError} from '@/models/errors';
 import type {Marker} from '@/models/marker';
 
+import {buildMapBookFields} from '../../../test/fields';
+import {loadNotebookContents} from '../../../test/loadNotebookContents';
 import {openTestNotebook} from '../../../test/openTestNotebook';
 import {
   listImageFiles,
@@ -13,8 +12,9 @@ import {
   seedMapBooks,
   seedMarker,
   seedMarkers,
+  simulateFullDatabase,
 } from '../../../test/seed';
-import {deleteMapBook} from './mapBooks';
+import {deleteMapBook, updateMapBook} from './mapBooks';
 import {deleteMarkers} from './markers';
 import type {Notebook} from './notebook';
 import {
@@ -123,6 +123,25 @@ describe.each([
     expect(await listImageFiles(services)).toEqual([]);
   });
 
+  it('is listed when its purge fails on a full disk', async () => {
+    const {services, notebook, id} = await openWithDeletedItem();
+    services.clock.advanceTime(THIRTY_DAYS_MS);
+    simulateFullDatabase(services);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([{id}]);
+  });
+
+  it('is kept when the clock is set back and then corrected', async () => {
+    const {services, notebook, id} = await openWithDeletedItem();
+    services.clock.setCurrentDate(new Date('2001-01-01T00:00:00Z'));
+    await loadRecentlyDeleted(notebook);
+
+    services.clock.setCurrentDate(new Date('2026-05-02T12:00:00Z'));
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([{id}]);
+  });
+
   it('loses its files when all items are purged', async () => {
     const {services, notebook, imageStore} = await openWithDeletedItem();
 
@@ -220,6 +239,19 @@ describe('a marker that was deleted before its map', () => {
 
     expect(await loadRecentlyDeleted(notebook)).toMatchObject([
       {mapName: 'Tokyo coffee', mapStatus: 'purged'},
+    ]);
+  });
+
+  it('has the last name of a map that was renamed in between', async () => {
+    const {notebook, mapId, marker} = await openNotebookWithMarker();
+    await deleteMarker(notebook, marker.id);
+    await updateMapBook(notebook, mapId, buildMapBookFields({name: 'Kyoto'}));
+
+    await deleteMapBook(notebook, mapId);
+
+    expect(await loadRecentlyDeleted(notebook)).toMatchObject([
+      {name: 'Kyoto'},
+      {mapName: 'Kyoto'},
     ]);
   });
 

@@ -64,12 +64,17 @@ export async function purgeAllDeletedItems({
   imageStore.removeUnreferencedFiles();
 }
 
+/** Never rejects, so that the list also loads while the disk is full. */
 export async function purgeExpiredItems(notebook: Notebook): Promise<void> {
-  const itemIds = await listExpiredItemIds(
-    notebook.database,
-    getRetentionCutoff(notebook.getTimestamp()),
-  );
-  if (itemIds.length > 0) {
-    await purgeDeletedItems(notebook, itemIds);
+  try {
+    const itemIds = await listExpiredItemIds(
+      notebook.database,
+      getRetentionCutoff(notebook.getTimestamp()),
+    );
+    if (itemIds.length > 0) {
+      await purgeDeletedItems(notebook, itemIds);
+    }
+  } catch (error) {
+    console.warn('Failed to purge expired items', error);
   }
 }

@@ -1,9 +1,9 @@
 import {
   getNotebookCounts,
-  loadNotebookContents,
   readNotebookSnapshot,
 } from '@/database/notebookRepository';
 
+import {loadNotebookContents} from '../../../test/loadNotebookContents';
 import {openTestNotebook} from '../../../test/openTestNotebook';
 import {
   failDatabaseStatements,
