@@ -30,7 +30,7 @@ export async function openDatabase(
     // Image files are deleted after a commit, so a power cut must not undo one.
     await connection.execute('PRAGMA synchronous = FULL');
     // A statement that changes over 64 KB otherwise needs a temporary file, and
-    // on Android none of SQLite's default directories for one is writable.
+    // an Android app may be unable to write to any of SQLite's default directories.
     await connection.execute('PRAGMA temp_store = MEMORY');
 
     const database = createDatabase(connection);

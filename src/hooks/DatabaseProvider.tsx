@@ -9,7 +9,6 @@ import {
 import {AppFailure} from '@/components/AppFailure';
 import type {Database} from '@/database/database';
 import {type Notebook, openNotebook} from '@/features/notebook/notebook';
-import {purgeExpiredItems} from '@/features/notebook/recentlyDeleted';
 import {useServices} from '@/services/ServicesContext';
 
 type NotebookState =
@@ -34,9 +33,6 @@ export function DatabaseProvider({children}: PropsWithChildren) {
     opening.then(notebook => {
       if (isCurrent) {
         setState(notebook ? {status: 'open', notebook} : {status: 'failed'});
-        if (notebook !== null) {
-          startCleanup(notebook);
-        }
       }
     });
     return () => {
@@ -65,12 +61,4 @@ export function useNotebook(): Notebook {
 
 export function useDatabase(): Database {
   return useNotebook().database;
-}
-
-/** Runs in the background. The next launch repeats whatever fails. */
-function startCleanup(notebook: Notebook): void {
-  notebook.imageStore.removeUnreferencedFiles();
-  purgeExpiredItems(notebook).catch(error =>
-    console.warn('Failed to purge expired items', error),
-  );
 }

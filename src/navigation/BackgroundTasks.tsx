@@ -4,6 +4,7 @@ import {deleteExportedFiles} from '@/features/export/exportFiles';
 import {useEntitlement} from '@/hooks/entitlement';
 import {useIncomingDocuments} from '@/hooks/importDocuments';
 import {useAccountSync} from '@/hooks/useAccountSync';
+import {useLaunchCleanup} from '@/hooks/useLaunchCleanup';
 import {useServices} from '@/services/ServicesContext';
 
 /** Work that belongs to no screen. As its own component, it re-renders no screen. */
@@ -11,6 +12,7 @@ export function BackgroundTasks() {
   const {files} = useServices();
   useAccountSync();
   useIncomingDocuments();
+  useLaunchCleanup();
   // Loads the plan ahead of Settings, so that it never shows a subscriber the free plan first.
   useEntitlement();
 
