@@ -9,6 +9,7 @@ const FILL_CLASSES = {
   error: 'bg-errorSoft',
   success: 'bg-successSoft',
   warning: 'bg-warningSoft',
+  white: 'bg-toast',
 };
 
 interface IconDiscProps {

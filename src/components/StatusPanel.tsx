@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
@@ -12,6 +13,8 @@ interface StatusPanelProps {
   message: string;
   action?: LabeledAction;
   secondaryAction?: LabeledAction;
+  /** For a background that is black in both color schemes. */
+  isOnBlack?: boolean;
 }
 
 /** Fills its parent with an empty, error or offline state. */
@@ -21,6 +24,7 @@ export function StatusPanel({
   message,
   action,
   secondaryAction,
+  isOnBlack = false,
 }: StatusPanelProps) {
   return (
     <ScrollView
@@ -31,10 +35,16 @@ export function StatusPanel({
       <AppText
         role="heading"
         variant="heading"
+        color={isOnBlack ? 'white' : 'textPrimary'}
         className="mt-5 max-w-full text-center">
         {title}
       </AppText>
-      <AppText color="textSecondary" className="mt-1 max-w-[280px] text-center">
+      <AppText
+        color={isOnBlack ? 'white' : 'textSecondary'}
+        className={clsx(
+          'mt-1 max-w-[280px] text-center',
+          isOnBlack && 'opacity-75',
+        )}>
         {message}
       </AppText>
       {action && <Button {...action} className="mt-6 min-w-[180px]" />}

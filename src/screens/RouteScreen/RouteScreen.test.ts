@@ -1,5 +1,4 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import {seedSession} from '../../../test/account';
 import {createErrorResponse} from '../../../test/fakeApi/responses';
@@ -7,8 +6,14 @@ import {getMapCanvasState} from '../../../test/fakes/FakeMapCanvas';
 import type {FakeServices} from '../../../test/fakes/createFakeServices';
 import {fillField, pressButton, pressRadio} from '../../../test/interactions';
 import {openMapView, openMarkerDetail} from '../../../test/openScreens';
+import {renderScreen} from '../../../test/renderScreen';
 import {ROUTE_RESPONSE, createRoutingServices} from '../../../test/route';
-import {seedPreferences} from '../../../test/seed';
+import {
+  failDatabaseStatements,
+  seedMapBook,
+  seedMarker,
+  seedPreferences,
+} from '../../../test/seed';
 
 async function openRoute(services = createRoutingServices()) {
   await openMapView(
@@ -29,16 +34,6 @@ async function openRoute(services = createRoutingServices()) {
 
 function getLastRouteRequest({api}: FakeServices) {
   return api.requests.findLast(({operation}) => operation === 'GET /route')!;
-}
-
-async function foregroundApp() {
-  const {calls, results} = jest.mocked(AppState.addEventListener).mock;
-  const activeCalls = calls.filter(
-    (_, index) => results[index].value.remove.mock.calls.length === 0,
-  );
-  await act(async () =>
-    activeCalls.forEach(([, listener]) => listener('active')),
-  );
 }
 
 describe('route', () => {
@@ -196,7 +191,7 @@ describe('origin', () => {
 
     services.location.permission = 'granted';
     services.location.result = foundResult;
-    await foregroundApp();
+    await act(() => services.appLifecycle.setState('active'));
 
     expect(await screen.findByText('18 min')).toBeOnTheScreen();
   });
@@ -207,7 +202,7 @@ describe('origin', () => {
     await openRoute(services);
     await screen.findByText('Choose a starting point');
 
-    await foregroundApp();
+    await act(() => services.appLifecycle.setState('active'));
 
     expect(services.location.getCurrentLocation).toHaveBeenCalledTimes(1);
   });
@@ -233,5 +228,34 @@ describe('origin', () => {
     expect(
       await screen.findByText('Add another marker to start from it.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('destination', () => {
+  it('reports a marker that no longer exists', async () => {
+    await renderScreen(createRoutingServices(), 'Route', {
+      markerId: 'deleted-marker',
+    });
+
+    expect(
+      await screen.findByText('This marker was deleted'),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads the marker on Try again after a failed read', async () => {
+    const services = createRoutingServices();
+    const {id: mapId} = await seedMapBook(services);
+    const {id: markerId} = await seedMarker(services, mapId);
+    const restoreDatabase = failDatabaseStatements(
+      services,
+      /^\s*SELECT[^]*icon_id/,
+    );
+    await renderScreen(services, 'Route', {markerId});
+    await screen.findByText('Couldn’t load this marker');
+
+    restoreDatabase();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Corner Roastery')).toBeOnTheScreen();
   });
 });

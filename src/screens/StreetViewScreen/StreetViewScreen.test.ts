@@ -4,6 +4,12 @@ import {failPanoramaLoad} from '../../../test/fakes/FakePanorama';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {pressButton} from '../../../test/interactions';
 import {openMarkerDetail} from '../../../test/openScreens';
+import {renderScreen} from '../../../test/renderScreen';
+import {
+  failDatabaseStatements,
+  seedMapBook,
+  seedMarker,
+} from '../../../test/seed';
 
 const METADATA_OPERATION = 'GET /streetview/metadata';
 
@@ -85,4 +91,31 @@ it('discards the panorama id when the screen closes', async () => {
     'panoramaId',
     'panorama-2',
   );
+});
+
+it('reports a marker that no longer exists', async () => {
+  await renderScreen(createFakeServices(), 'StreetView', {
+    markerId: 'deleted-marker',
+  });
+
+  expect(await screen.findByText('This marker was deleted')).toBeOnTheScreen();
+});
+
+it('loads the marker on Try again after a failed read', async () => {
+  const services = createFakeServices();
+  services.api.routes[METADATA_OPERATION] = () =>
+    createPanoramaResponse('panorama-1');
+  const {id: mapId} = await seedMapBook(services);
+  const {id: markerId} = await seedMarker(services, mapId);
+  const restoreDatabase = failDatabaseStatements(
+    services,
+    /^\s*SELECT[^]*icon_id/,
+  );
+  await renderScreen(services, 'StreetView', {markerId});
+  await screen.findByText('Couldn’t load this marker');
+
+  restoreDatabase();
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Panorama')).toBeOnTheScreen();
 });
