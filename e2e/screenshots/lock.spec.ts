@@ -26,10 +26,12 @@ test('without an account', async ({app, page, captureScreenshot}) => {
 
   await enterPasscode(page, '1234');
   await enterPasscode(page, '1234');
-  await getSwitch(page, 'Unlock with Face ID').click();
+  await getButton(page, 'Change passcode').click();
   await expect(page.getByText('App lock is on')).toBeHidden();
   await captureScreenshot('passcode-current');
 
+  await getButton(page, 'Close').click();
+  await getSwitch(page, 'Unlock with Face ID').click();
   await enterPasscode(page, '1234');
   await expect(getSwitch(page, 'Unlock with Face ID')).toBeChecked();
   await captureScreenshot('settings-lock-on');
