@@ -152,9 +152,30 @@ test('cloud backup', async ({app, page, browser, captureScreenshot}) => {
   await expect(getButton(secondPage, 'Restore my maps')).toBeVisible();
   await capturePageScreenshot(secondPage, 'backup-cloud-offer');
 
-  await secondApp.updateSettings({databaseWrites: 'slow'});
+  const failHeldDownloads = await holdImageTransfers(secondPage);
   await getButton(secondPage, 'Restore my maps').click();
+  await expect(secondPage.getByText(/^Photo \d+ of/)).toBeVisible();
+  await capturePageScreenshot(secondPage, 'backup-cloud-downloading');
+
+  await failHeldDownloads();
+  await expect(secondPage.getByText('Restore stopped at photo')).toBeVisible();
+  await capturePageScreenshot(secondPage, 'backup-cloud-download-failed');
+
+  await secondApp.updateSettings({databaseWrites: 'slow'});
+  await getButton(secondPage, 'Retry').click();
   await expect(secondPage.getByText('Replacing your maps…')).toBeVisible();
   await capturePageScreenshot(secondPage, 'backup-cloud-replacing');
   await secondContext.close();
+});
+
+test('cloud backups loading', async ({app, page, captureScreenshot}) => {
+  await app.open();
+  await page.route('**/backups', () => undefined);
+  await signIn(page, createUniqueEmail());
+  await scrollToBackupRows(page);
+  await expect(page.getByText('Signed in', {exact: true})).toBeHidden();
+  await captureScreenshot('backup-rows-loading');
+
+  await getButton(page, 'Restore').click();
+  await captureScreenshot('backup-cloud-list-loading');
 });

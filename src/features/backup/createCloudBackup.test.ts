@@ -2,8 +2,8 @@ import {writeFileSync} from 'node:fs';
 
 import {fetchBackups} from '@/api/backups';
 import {ConnectionError} from '@/api/errors';
+import {deleteAccountRow} from '@/database/accountRepository';
 import {findBackupRecord} from '@/database/backupRepository';
-import {signOut} from '@/features/account/session';
 import {getImagePath} from '@/features/images/imagePaths';
 
 import {disconnectRoute} from '../../../test/fakeApi/FakeBackups';
@@ -86,10 +86,10 @@ it('neither completes nor records a cancelled backup', async () => {
   expect(await findBackupRecord(source.notebook.database, 'cloud')).toBeNull();
 });
 
-it('keeps no record after signing out', async () => {
+it('deletes the record with its account', async () => {
   const {source} = await openBothDevices();
 
-  await signOut({...source, secureStorage: source.services.secureStorage});
+  await source.notebook.database.runTransaction(deleteAccountRow);
 
   expect(await findBackupRecord(source.notebook.database, 'cloud')).toBeNull();
 });
@@ -104,10 +104,10 @@ it('omits and counts a damaged image', async () => {
   expect(await fetchBackups(source.api)).toMatchObject([{imageCount: 9}]);
 });
 
-it('keeps no record of a backup that a sign-out interrupts', async () => {
+it('keeps no record when the account is unlinked during the upload', async () => {
   const {source, api} = await openSourceDevice();
   api.routes['PUT /backups/*/data'] = async () => {
-    await signOut({...source, secureStorage: source.services.secureStorage});
+    await source.notebook.database.runTransaction(deleteAccountRow);
     return 'disconnect';
   };
 

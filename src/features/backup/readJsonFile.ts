@@ -11,6 +11,7 @@ const RECORD_DEPTH = 2;
  * Gives the result of JSON.parse without ever holding the file's bytes or text,
  * which for 10,000 long notes take 170 MB. Each record is parsed alone, and
  * the placeholder `{"index": n}` replaces it in the remaining root text.
+ * A streaming parser written in JavaScript is over ten times slower without a JIT.
  * Throws SyntaxError for invalid JSON and TypeError for an invalid encoding.
  */
 export async function readJsonFile(

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createCloudBackup} from '@/features/backup/createCloudBackup';
 
@@ -118,6 +118,16 @@ it('closes the progress dialog on Cancel', async () => {
   expect(screen.queryByText('Backing up')).toBeNull();
 });
 
+it('asks the user to keep the app open during an upload', async () => {
+  const {services} = await openPaidSettings();
+  services.api.routes[IMAGE_UPLOAD_ROUTE] = () => new Promise(() => undefined);
+
+  await pressButton('Back up now');
+  await screen.findByText('Photo 1 of 6');
+
+  expect(screen.getByText(/^Keep Pinfolio open/)).toBeOnTheScreen();
+});
+
 it('opens sign-in when an upload gets a 401', async () => {
   const {services} = await openPaidSettings();
   services.api.routes[IMAGE_UPLOAD_ROUTE] = () =>
@@ -182,4 +192,28 @@ it('neither offers a restore nor uploads after signing in on a phone with maps',
 
   expect(screen.queryByText('Restore your latest backup?')).toBeNull();
   expect(listBackupWrites(services)).toEqual([]);
+});
+
+it('compares the counts when maps are imported while the restore offer is open', async () => {
+  const services = await createServicesWithBackup();
+  await openSettings(services);
+  await pressButton('Sign in');
+  await requestCode();
+  await enterEmailedCode(services);
+  await screen.findByText('Restore your latest backup?');
+
+  await act(() =>
+    services.documents.receiveDocument({
+      fileName: 'Porto.gpx',
+      content:
+        '<gpx><wpt lat="41.1" lon="-8.6"><name>Bridge</name></wpt></gpx>',
+    }),
+  );
+  await pressButton('Import');
+  await screen.findByRole('button', {name: 'Add at my location'});
+  await pressButton('Back');
+
+  expect(
+    await screen.findByLabelText('Maps: 1 on this phone, 2 in the backup'),
+  ).toBeOnTheScreen();
 });
