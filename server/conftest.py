@@ -8,11 +8,11 @@ import redis
 from aiosmtpd.controller import Controller
 from sqlalchemy import create_engine, delete
 
-from dev.databases import create_temporary_database
-from dev.processes import find_free_port
+from dev.databases import connect_to_postgresql, create_temporary_database
+from dev.processes import STARTUP_TIMEOUT_SECONDS, find_free_port
 from dev.production_server import build_environment, run_production_server
 from dev.purchases import FakePurchaseVerifier
-from dev.redis_keys import create_temporary_key_prefix
+from dev.redis_keys import connect_to_redis, create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
 from pinfolio.app import create_app
 from pinfolio.auth.mailer import SmtpMailer
@@ -25,6 +25,15 @@ from tests.http_client import HttpClient
 from tests.inbox import Inbox
 
 
+def pytest_sessionstart():
+    """Report an unreachable PostgreSQL or Redis once, instead of once for each test."""
+    try:
+        with connect_to_postgresql(), connect_to_redis():
+            return
+    except SystemExit as error:
+        raise pytest.UsageError(error.code) from None
+
+
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
@@ -33,7 +42,9 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def database_engine(database_url):
-    engine = create_engine(parse_database_url(database_url), isolation_level="AUTOCOMMIT")
+    engine = create_engine(
+        parse_database_url(database_url), isolation_level="AUTOCOMMIT", client_encoding="utf8"
+    )
     yield engine
     engine.dispose()
 
@@ -63,7 +74,13 @@ def start_smtp_server(inbox, exit_stack):
     """Return a function that takes aiosmtpd options, starts a server and returns its port."""
 
     def start_server(**options):
-        controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port(), **options)
+        controller = Controller(
+            inbox,
+            hostname="127.0.0.1",
+            port=find_free_port(),
+            ready_timeout=STARTUP_TIMEOUT_SECONDS,
+            **options,
+        )
         controller.start()
         exit_stack.callback(controller.stop)
         return controller.port

@@ -11,7 +11,7 @@ from tempfile import TemporaryDirectory
 from threading import Event
 
 from dev.app import create_development_app
-from dev.databases import create_temporary_database, prepare_database
+from dev.databases import create_temporary_database, prepare_development_database
 from dev.logins import reset_test_logins
 from dev.processes import POLL_INTERVAL_SECONDS, run_process
 from dev.redis_keys import create_temporary_key_prefix
@@ -75,7 +75,7 @@ def main() -> None:
             os.environ["STORAGE_URL"] = Path(stack.enter_context(TemporaryDirectory())).as_uri()
             os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())
         else:
-            prepare_database(DevelopmentSettings().database_url)
+            prepare_development_database()
         reset_test_logins(create_development_app(DevelopmentSettings()))
 
         commands = {

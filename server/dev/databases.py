@@ -7,49 +7,17 @@ from uuid import uuid4
 import flask_migrate
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import URL
+from sqlalchemy import make_url
 
 from dev.app import create_development_app
 from dev.settings import DevelopmentSettings
-from pinfolio.database import CONNECT_TIMEOUT_SECONDS, db, parse_database_url
-
-
-def prepare_database(database_url: str) -> None:
-    """Create the database at database_url if it is absent, and apply all migrations."""
-    url = parse_database_url(database_url)
-    with _connect_to_server(url) as connection:
-        rows = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [url.database])
-        if rows.fetchone() is None:
-            connection.execute(SQL("CREATE DATABASE {}").format(_get_database_identifier(url)))
-
-    with create_development_app(DevelopmentSettings(database_url=database_url)).app_context():
-        flask_migrate.upgrade()
-        db.engine.dispose()
+from pinfolio.database import CONNECT_TIMEOUT_SECONDS, db
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of DATABASE_URL, then drop it."""
-    server_url = parse_database_url(DevelopmentSettings().database_url)
-    url = server_url.set(database=f"pinfolio_temporary_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
-    try:
-        prepare_database(database_url)
-        yield database_url
-    finally:
-        with _connect_to_server(url) as connection:
-            statement = SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-            connection.execute(statement.format(_get_database_identifier(url)))
-
-
-def _get_database_identifier(url: URL) -> Identifier:
-    if not url.database:
-        raise SystemExit(f"DATABASE_URL has no database name: {url}")
-    return Identifier(url.database)
-
-
-@contextmanager
-def _connect_to_server(url: URL) -> Iterator[psycopg.Connection]:
+def connect_to_postgresql() -> Iterator[psycopg.Connection]:
+    """Yield a connection to the server of DATABASE_URL. Exit if it fails or refuses a statement."""
+    url = make_url(DevelopmentSettings().database_url)
     maintenance_url = url.set(drivername="postgresql", database="postgres")
     try:
         with psycopg.connect(
@@ -63,3 +31,51 @@ def _connect_to_server(url: URL) -> Iterator[psycopg.Connection]:
             f"Cannot use PostgreSQL at {url}. Start it, or set DATABASE_URL. "
             f"The role needs CREATEDB.\n{error}"
         ) from None
+
+
+def prepare_development_database() -> None:
+    """Create the database of DATABASE_URL if it is absent, and apply all migrations."""
+    database_url = DevelopmentSettings().database_url
+    name = make_url(database_url).database
+    if not name:
+        raise SystemExit(f"DATABASE_URL has no database name: {make_url(database_url)}")
+    _create_database_if_absent(name)
+    _migrate_database(database_url)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of DATABASE_URL, then drop it."""
+    name = f"pinfolio_temporary_{uuid4().hex}"
+    url = make_url(DevelopmentSettings().database_url).set(database=name)
+    database_url = url.render_as_string(hide_password=False)
+    _create_database_if_absent(name)
+    try:
+        _migrate_database(database_url)
+        yield database_url
+    finally:
+        _drop_database(name)
+
+
+def _create_database_if_absent(name: str) -> None:
+    with connect_to_postgresql() as connection:
+        rows = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
+        if rows.fetchone() is None:
+            connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+
+
+def _migrate_database(database_url: str) -> None:
+    with create_development_app(DevelopmentSettings(database_url=database_url)).app_context():
+        flask_migrate.upgrade()
+        db.engine.dispose()
+
+
+def _drop_database(name: str) -> None:
+    with connect_to_postgresql() as connection:
+        # WITH (FORCE) needs a superuser while autovacuum is connected to the database.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(SQL("DROP DATABASE {}").format(Identifier(name)))

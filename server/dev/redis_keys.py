@@ -5,22 +5,32 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import redis
+from sqlalchemy import make_url
 
 from dev.settings import DevelopmentSettings
-from pinfolio.rate_limits import REDIS_TIMEOUT_SECONDS
+from pinfolio.redis_options import REDIS_TIMEOUT_SECONDS
 
 
 @contextmanager
-def create_temporary_key_prefix() -> Iterator[str]:
-    """Yield a unique value for REDIS_KEY_PREFIX, then delete the keys that have it."""
+def connect_to_redis() -> Iterator[redis.Redis]:
+    """Yield a client of the server at REDIS_URL, or exit if the server does not respond."""
     redis_url = DevelopmentSettings().redis_url
     with redis.Redis.from_url(redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS) as client:
         try:
             client.ping()
         except redis.RedisError as error:
-            raise SystemExit(f"Cannot use Redis. Start it, or set REDIS_URL.\n{error}") from None
+            # make_url masks the password.
+            raise SystemExit(
+                f"Cannot use Redis at {make_url(redis_url)}. Start it, or set REDIS_URL.\n{error}"
+            ) from None
+        yield client
 
-        key_prefix = f"pinfolio-temporary-{uuid4().hex}"
+
+@contextmanager
+def create_temporary_key_prefix() -> Iterator[str]:
+    """Yield a unique value for REDIS_KEY_PREFIX, then delete the keys that have it."""
+    key_prefix = f"pinfolio-temporary-{uuid4().hex}"
+    with connect_to_redis() as client:
         try:
             yield key_prefix
         finally:

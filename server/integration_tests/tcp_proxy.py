@@ -10,9 +10,10 @@ BUFFER_BYTES = 64 * 1024
 class TcpProxy:
     """Forwards a loopback port to a service, so that a test can stop it for one client only."""
 
-    def __init__(self, target_host, target_port):
+    def __init__(self, target_address):
+        """target_address is (host, port), or the path of a Unix socket."""
         self.port = find_free_port()
-        self._target_address = (target_host, target_port)
+        self._target_address = target_address
         self._writers = []
         self._loop = asyncio.new_event_loop()
 
@@ -47,12 +48,18 @@ class TcpProxy:
     async def _forward(self, client_reader, client_writer):
         self._writers.append(client_writer)
         with suppress(asyncio.CancelledError):
-            target_reader, target_writer = await asyncio.open_connection(*self._target_address)
+            target_reader, target_writer = await _open_connection(self._target_address)
             self._writers.append(target_writer)
             await asyncio.gather(
                 _copy_stream(client_reader, target_writer),
                 _copy_stream(target_reader, client_writer),
             )
+
+
+async def _open_connection(address):
+    if isinstance(address, str):
+        return await asyncio.open_unix_connection(address)
+    return await asyncio.open_connection(*address)
 
 
 async def _copy_stream(reader, writer):

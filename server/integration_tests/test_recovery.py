@@ -5,18 +5,11 @@ from sqlalchemy import make_url
 
 from dev.production_server import build_environment, run_celery_worker
 from integration_tests.tcp_proxy import TcpProxy
-from tests.api import (
-    get_error,
-    get_route,
-    obtain_code,
-    request_code,
-    verify_code,
-)
+from tests.api import get_error, get_route, obtain_code, request_code, verify_code
 from tests.device import DATA, IMAGE, Device
 from tests.sockets import open_socket, receive_event, wait_for_subscriber
 from tests.stored_files import wait_for_file_count
 
-DEFAULT_POSTGRESQL_PORT = 5432
 DEFAULT_REDIS_PORT = 6379
 
 
@@ -31,21 +24,36 @@ def start_proxy(exit_stack):
 
     def start_service_proxy(service_url, default_port=None):
         url = make_url(service_url)
-        proxy = exit_stack.enter_context(TcpProxy(url.host, url.port or default_port))
-        proxy_url = url.set(host="127.0.0.1", port=proxy.port)
-        return proxy, proxy_url.render_as_string(hide_password=False)
+        proxy = exit_stack.enter_context(TcpProxy((url.host, url.port or default_port)))
+        return proxy, build_proxy_url(service_url, proxy)
 
     return start_service_proxy
 
 
-def test_backup_resumes_after_postgresql_outage(start_gunicorn, start_proxy, settings, device):
-    proxy, database_url = start_proxy(settings.database_url, DEFAULT_POSTGRESQL_PORT)
-    device = Device(start_gunicorn(database_url=database_url), device.session)
+@pytest.fixture
+def database_proxy(database, exit_stack):
+    server = database.connection.driver_connection.info
+    is_unix_socket = server.host.startswith("/")
+    socket_path = f"{server.host}/.s.PGSQL.{server.port}"
+    address = socket_path if is_unix_socket else (server.host, server.port)
+    return exit_stack.enter_context(TcpProxy(address))
+
+
+def build_proxy_url(service_url, proxy):
+    url = make_url(service_url).difference_update_query(["host", "port"])
+    return url.set(host="127.0.0.1", port=proxy.port).render_as_string(hide_password=False)
+
+
+def test_backup_resumes_after_postgresql_outage(
+    start_gunicorn, database_proxy, database_url, device
+):
+    client = start_gunicorn(database_url=build_proxy_url(database_url, database_proxy))
+    device = Device(client, device.session)
     backup_path = device.upload_backup()
 
-    proxy.stop()
+    database_proxy.stop()
     outage_response = device.complete_backup(backup_path)
-    proxy.start()
+    database_proxy.start()
 
     assert get_error(outage_response) == (503, "service_unavailable")
     assert device.complete_backup(backup_path).status_code == 200

@@ -4,6 +4,7 @@ import pytest
 from dev.app import create_development_app
 from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevelopmentSettings
+from tests.api import get_error, get_route
 
 ONE_WAY_START = "0.10,10.10"
 ONE_WAY_END = "0.10,10.11"
@@ -14,10 +15,6 @@ def client(valhalla_url):
     with create_temporary_key_prefix() as key_prefix:
         settings = DevelopmentSettings(routing_url=valhalla_url, redis_key_prefix=key_prefix)
         yield create_development_app(settings).test_client()
-
-
-def get_route(client, origin, destination):
-    return client.get("/route", query_string={"from": origin, "to": destination})
 
 
 def test_route_follows_one_way_street_in_its_direction(client):
@@ -69,4 +66,4 @@ def test_point_950_meters_from_road_snaps_to_road(client):
 def test_route_is_not_available(client, destination):
     response = get_route(client, ONE_WAY_START, destination)
 
-    assert (response.status_code, response.json["code"]) == (404, "route_not_available")
+    assert get_error(response) == (404, "route_not_available")

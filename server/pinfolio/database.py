@@ -17,6 +17,9 @@ POOL_SIZE = 10
 # A burst of uploads queues here. The app allows 30 seconds for a response.
 POOL_TIMEOUT_SECONDS = 20
 STATEMENT_TIMEOUT_MS = 10_000
+# Releases the account locks of an API host that vanished in the middle of a transaction.
+IDLE_TRANSACTION_TIMEOUT_MS = 60_000
+KEEPALIVE_INTERVAL_SECONDS = 5
 
 
 class Base(DeclarativeBase):
@@ -52,9 +55,17 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c statement_timeout={STATEMENT_TIMEOUT_MS}",
+            # On a cluster created in the C locale, psycopg would otherwise return text as bytes.
+            "client_encoding": "utf8",
+            "options": (
+                f"-c statement_timeout={STATEMENT_TIMEOUT_MS} "
+                f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}"
+            ),
             # The server enforces statement_timeout, so it has no effect during a network partition.
             "tcp_user_timeout": STATEMENT_TIMEOUT_MS,
+            # Without keepalive probes, tcp_user_timeout does not cover the wait for a result.
+            "keepalives_idle": KEEPALIVE_INTERVAL_SECONDS,
+            "keepalives_interval": KEEPALIVE_INTERVAL_SECONDS,
         },
     }
     db.init_app(app)

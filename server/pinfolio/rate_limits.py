@@ -9,13 +9,9 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from limits import RateLimitItem
 
+from pinfolio.redis_options import REDIS_TIMEOUT_OPTIONS
 from pinfolio.settings import Settings
 
-REDIS_TIMEOUT_SECONDS = 2
-REDIS_TIMEOUT_OPTIONS = {
-    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-    "socket_timeout": REDIS_TIMEOUT_SECONDS,
-}
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 # The TTL command of Redis rounds to the nearest second.
 MAX_TTL_ERROR_SECONDS = 0.5

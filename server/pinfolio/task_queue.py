@@ -1,5 +1,6 @@
 """The Celery application and its periodic tasks."""
 
+import ssl
 from typing import Any
 
 from celery import Celery, Task
@@ -8,7 +9,7 @@ from flask import Flask
 
 from pinfolio.auth.tasks import delete_expired_credentials
 from pinfolio.backups.tasks import delete_partial_files, enqueue_due_pruning
-from pinfolio.rate_limits import REDIS_TIMEOUT_OPTIONS
+from pinfolio.redis_options import REDIS_TIMEOUT_OPTIONS
 from pinfolio.settings import Settings
 
 
@@ -45,5 +46,8 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
             },
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Unlike the other Redis clients, Celery accepts any certificate by default.
+        celery_app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     celery_app.set_default()
     app.extensions["celery"] = celery_app

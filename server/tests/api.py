@@ -7,12 +7,12 @@ from threading import Barrier
 from sqlalchemy import func, select, update
 
 from dev.processes import retry_until_timeout
-from pinfolio.database import db
 
 EMAIL = "user@example.org"
 OTHER_EMAIL = "other@example.org"
 ORIGIN = "43.72956,7.41337"
 DESTINATION = "43.7394,7.4275"
+MAX_ELAPSED_SECONDS = 20
 
 
 def request_code(client, email=EMAIL, **options):
@@ -54,6 +54,17 @@ def get_error(response):
     return response.status_code, response.json.get("code")
 
 
+def get_retry_after(response):
+    return int(response.headers["Retry-After"])
+
+
+def assert_delay(delay_seconds, expected_seconds):
+    """Redis counts down in real time, so a slow machine reports less than expected_seconds."""
+    assert expected_seconds - MAX_ELAPSED_SECONDS <= delay_seconds <= expected_seconds + 1, (
+        f"delay_seconds is {delay_seconds}; expected {expected_seconds}"
+    )
+
+
 def run_concurrently(functions):
     """Call all functions at once, each in its own thread. Return their results."""
     barrier = Barrier(len(functions))
@@ -66,23 +77,9 @@ def run_concurrently(functions):
         return list(executor.map(call_function, functions))
 
 
-def send_concurrently(client, request_count, send_request):
-    """Call send_request with a new client in each of request_count threads. Return the statuses."""
-
-    def get_status_code():
-        return send_request(client.application.test_client()).status_code
-
-    return run_concurrently([get_status_code] * request_count)
-
-
 def send_scheduled_task(client, schedule_name):
     celery_app = client.application.extensions["celery"]
     celery_app.send_task(celery_app.conf.beat_schedule[schedule_name]["task"])
-
-
-def count_connections_in_use(client):
-    with client.application.app_context():
-        return db.engine.pool.checkedout()
 
 
 def count_rows(database, model):

@@ -29,10 +29,12 @@ CHECKS = [
 
 schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=schemathesis.Config(seed=RANDOM_SEED))
 
-# A generated backupId only ever gets 404.
-BACKUP_OPERATIONS = [
-    (path, method) for path in schema if "backupId" in path for method in schema[path]
-]
+hypothesis_settings = hypothesis.settings(
+    max_examples=100,
+    database=None,
+    deadline=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
 
 
 @pytest.fixture
@@ -46,25 +48,26 @@ def client(create_client):
     )
 
 
-@schema.exclude(path_regex="backupId").parametrize()
-@hypothesis.settings(
-    max_examples=100,
-    database=None,
-    deadline=None,
-    suppress_health_check=list(hypothesis.HealthCheck),
-)
-def test_response_conforms_to_schema(case, client, device):
-    response = case.call(app=client.application, headers=build_headers(device.session))
+@pytest.fixture
+def backup_id(device):
+    return device.upload_backup().removeprefix("/backups/")
 
+
+def assert_response_conforms(case, device):
+    response = case.call(app=device.client.application, headers=build_headers(device.session))
     case.validate_response(response, checks=CHECKS)
 
 
-@pytest.mark.parametrize(("path", "method"), BACKUP_OPERATIONS)
-def test_response_for_existing_backup_conforms_to_schema(client, device, path, method):
-    backup_id = device.upload_backup().removeprefix("/backups/")
-    parameters = {"backupId": backup_id, "imageId": compute_sha256(IMAGE)}
-    case = schema[path][method].Case(path_parameters=parameters)
+@schema.parametrize()
+@hypothesis_settings
+def test_response_conforms_to_schema(case, device):
+    assert_response_conforms(case, device)
 
-    response = case.call(app=client.application, headers=build_headers(device.session))
 
-    case.validate_response(response, checks=CHECKS)
+@schema.include(path_regex="backupId").parametrize()
+@hypothesis_settings
+def test_response_for_existing_backup_conforms_to_schema(case, device, backup_id):
+    # Generated identifiers match no backup, so they never get past the ownership check.
+    case.path_parameters = {"backupId": backup_id, "imageId": compute_sha256(IMAGE)}
+
+    assert_response_conforms(case, device)

@@ -1,11 +1,11 @@
-"""Queries of the accounts table that several packages use."""
+"""Queries of accounts and sessions that several packages use."""
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
-from pinfolio.auth.models import Account
+from pinfolio.auth.models import IS_SESSION_ACTIVE, Account, AccountSession
 from pinfolio.database import db
 from pinfolio.errors import ApiError, ErrorCode
 
@@ -22,6 +22,12 @@ def get_or_create_account_id(email_hash: str) -> UUID:
         .on_conflict_do_update(index_elements=[Account.email_hash], set_={"email_hash": email_hash})
         .returning(Account.id)
     ).one()
+
+
+def select_active_session_ids(account_id: UUID) -> Select[UUID]:
+    return select(AccountSession.id).where(
+        AccountSession.account_id == account_id, IS_SESSION_ACTIVE
+    )
 
 
 def lock_account(account_id: UUID) -> bool:

@@ -8,6 +8,7 @@ from flask import request
 
 from pinfolio.auth.models import AccountSession
 from pinfolio.auth.service import find_session
+from pinfolio.database import db
 
 SECURITY_SCHEME_NAME = "BearerAuth"
 
@@ -15,7 +16,16 @@ token_auth = HTTPTokenAuth(
     security_scheme_name=SECURITY_SCHEME_NAME,
     description="The token that POST /auth/verify returns.",
 )
-token_auth.verify_token(find_session)
+
+
+def _authenticate_token(token: str) -> AccountSession | None:
+    session = find_session(token)
+    # The request body is read next, and slow clients would otherwise exhaust the connection pool.
+    db.session.close()
+    return session
+
+
+token_auth.verify_token(_authenticate_token)
 
 
 def get_bearer_token() -> str:

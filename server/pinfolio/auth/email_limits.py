@@ -15,8 +15,8 @@ class EmailLimit:
 
 
 RESEND_INTERVAL = EmailLimit("resend", parse("1 per 30 seconds"))
-HOURLY_REQUESTS = EmailLimit("hourly_requests", parse("5 per hour"))
-REQUEST_LIMITS = (RESEND_INTERVAL, HOURLY_REQUESTS)
+HOURLY_CODES = EmailLimit("hourly_codes", parse("5 per hour"))
+REQUEST_LIMITS = (RESEND_INTERVAL, HOURLY_CODES)
 
 RECENT_ATTEMPTS = EmailLimit("recent_attempts", parse("5 per 15 minutes"))
 DAILY_ATTEMPTS = EmailLimit("daily_attempts", parse("20 per day"))
@@ -26,12 +26,14 @@ ATTEMPT_LIMITS = (RECENT_ATTEMPTS, DAILY_ATTEMPTS, LOCKOUT)
 
 
 def reserve_code_request(email_hash: str) -> None:
-    """Count a code request, or raise a 429 ApiError."""
-    if not (
-        _consume_limit(RESEND_INTERVAL, email_hash) and _consume_limit(HOURLY_REQUESTS, email_hash)
-    ):
+    """Start the resend interval, which excludes concurrent requests, or raise a 429 ApiError."""
+    if _is_exhausted(HOURLY_CODES, email_hash) or not _consume_limit(RESEND_INTERVAL, email_hash):
         headers = {"Retry-After": str(get_resend_delay_seconds(email_hash))}
         raise ApiError(429, ErrorCode.RATE_LIMITED, "Too many code requests for email", headers)
+
+
+def record_sent_code(email_hash: str) -> None:
+    _consume_limit(HOURLY_CODES, email_hash)
 
 
 def get_resend_delay_seconds(email_hash: str) -> int:

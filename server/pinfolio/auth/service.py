@@ -40,9 +40,6 @@ def send_sign_in_code(normalized_email: str) -> SignInCodeResponse:
     email_limits.reserve_code_request(email_hash)
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    _replace_code(email_hash, code)
-    db.session.commit()
-
     try:
         get_mailer().send_sign_in_code(normalized_email, code)
     except MailDeliveryError as error:
@@ -50,6 +47,10 @@ def send_sign_in_code(normalized_email: str) -> SignInCodeResponse:
         email_limits.clear_resend_interval(email_hash)
         raise ApiError(503, ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
 
+    # After the delivery, so that retries during an SMTP outage keep the limit and the earlier code.
+    email_limits.record_sent_code(email_hash)
+    _replace_code(email_hash, code)
+    db.session.commit()
     return SignInCodeResponse(
         resend_after_seconds=email_limits.get_resend_delay_seconds(email_hash),
         expires_in_seconds=int(CODE_LIFETIME.total_seconds()),
@@ -118,7 +119,7 @@ def delete_account(account_id: UUID) -> None:
 
 def _require_database_connection() -> None:
     """Fail before a limit is consumed, so that retries during an outage cause no lockout."""
-    db.session.connection()
+    db.engine.connect().close()
 
 
 def _replace_code(email_hash: str, code: str) -> None:

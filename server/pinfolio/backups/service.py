@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from pinfolio.auth.accounts import lock_existing_account
+from pinfolio.auth.accounts import lock_existing_account, select_active_session_ids
 from pinfolio.backups import limits, manifests, schemas
 from pinfolio.backups.models import Backup
 from pinfolio.backups.pruning import request_pruning, select_completed_backups
@@ -37,9 +37,9 @@ def create_backup(
     )
     db.session.add(backup)
     db.session.flush()
-    # In this order, the new backup inherits what the earlier attempt uploaded.
+    # In this order, the new backup inherits what earlier attempts uploaded.
     manifests.add_files(backup, files)
-    _delete_earlier_attempt(backup)
+    _delete_earlier_attempts(backup)
     limits.check_quota(manifests.get_used_bytes(account_id))
 
     response = _serialize_backup(backup)
@@ -104,18 +104,20 @@ def get_backup(account_id: UUID, backup_id: UUID) -> Backup:
     return backup
 
 
-def _delete_earlier_attempt(backup: Backup) -> None:
-    deleted_id = db.session.scalar(
+def _delete_earlier_attempts(backup: Backup) -> None:
+    """Delete the unfinished backups of the same session, and of sessions that have ended."""
+    active_session_ids = select_active_session_ids(backup.account_id)
+    deleted_ids = db.session.scalars(
         delete(Backup)
         .where(
             Backup.account_id == backup.account_id,
-            Backup.session_id == backup.session_id,
-            Backup.completed_at.is_(None),
             Backup.id != backup.id,
+            Backup.completed_at.is_(None),
+            (Backup.session_id == backup.session_id) | Backup.session_id.not_in(active_session_ids),
         )
         .returning(Backup.id)
-    )
-    if deleted_id is not None:
+    ).all()
+    if deleted_ids:
         request_pruning(backup.account_id)
 
 

@@ -45,8 +45,6 @@ def require_active_entitlement(account_id: UUID) -> None:
 
 
 def submit_purchase(account_id: UUID, purchase_token: str) -> Entitlement:
-    # The store can be slow, so the database connection returns to the pool first.
-    db.session.close()
     return _save_purchase(account_id, _verify_purchase(purchase_token))
 
 

@@ -7,12 +7,11 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from socketio import RedisManager
-from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
-from pinfolio.auth.models import IS_SESSION_ACTIVE, AccountSession
+from pinfolio.auth.accounts import select_active_session_ids
 from pinfolio.database import db
-from pinfolio.rate_limits import REDIS_TIMEOUT_OPTIONS
+from pinfolio.redis_options import REDIS_TIMEOUT_OPTIONS
 from pinfolio.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -45,9 +44,7 @@ def get_room_name(session_id: UUID) -> str:
 
 def emit_to_account(event: Event, account_id: UUID) -> None:
     # There is no room per account: a socket would stay in it after its session ended.
-    query = select(AccountSession.id).where(
-        AccountSession.account_id == account_id, IS_SESSION_ACTIVE
-    )
+    query = select_active_session_ids(account_id)
     try:
         with db.engine.connect() as connection:
             session_ids = connection.scalars(query).all()

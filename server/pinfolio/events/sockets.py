@@ -12,7 +12,7 @@ from pinfolio.auth.service import find_session
 from pinfolio.body_limits import MAX_BODY_BYTES
 from pinfolio.errors import ErrorCode
 from pinfolio.events.publisher import get_channel_name, get_room_name
-from pinfolio.rate_limits import REDIS_TIMEOUT_SECONDS
+from pinfolio.redis_options import REDIS_TIMEOUT_SECONDS
 from pinfolio.schemas import Schema
 from pinfolio.settings import Settings
 

@@ -1,14 +1,14 @@
 from collections import Counter
 
-import pytest
-
 from tests.api import (
     OTHER_EMAIL,
+    assert_delay,
     get_account,
     get_error,
     get_incorrect_code,
+    get_retry_after,
     obtain_code,
-    send_concurrently,
+    run_concurrently,
     sign_in,
     verify_code,
 )
@@ -44,7 +44,7 @@ def test_lockout_lasts_15_minutes_from_fifth_failure(client, advance_redis_time)
 
     response = verify_code(client, "000000")
 
-    assert int(response.headers["Retry-After"]) == pytest.approx(5 * MINUTE_SECONDS, abs=20)
+    assert_delay(get_retry_after(response), 5 * MINUTE_SECONDS)
 
 
 def test_rejected_attempts_do_not_extend_lockout(client, inbox, advance_redis_time):
@@ -65,13 +65,13 @@ def test_20_failures_lock_email_for_rest_of_day(client, inbox, advance_redis_tim
     response = verify_code(client, obtain_code(client, inbox))
 
     assert get_error(response) == (429, "sign_in_locked")
-    assert int(response.headers["Retry-After"]) == pytest.approx(20 * HOUR_SECONDS, abs=60)
+    assert_delay(get_retry_after(response), 20 * HOUR_SECONDS)
 
 
 def test_five_of_40_concurrent_incorrect_codes_are_evaluated(client, inbox):
     incorrect_code = get_incorrect_code(obtain_code(client, inbox))
 
-    statuses = send_concurrently(client, 40, lambda client: verify_code(client, incorrect_code))
+    statuses = run_concurrently([lambda: verify_code(client, incorrect_code).status_code] * 40)
 
     assert Counter(statuses) == {400: 5, 429: 35}
 

@@ -5,7 +5,7 @@ import trustme
 from aiosmtpd.smtp import AuthResult
 
 from pinfolio.auth.mailer import SmtpMailer
-from tests.api import get_error, obtain_code, request_code
+from tests.api import get_error, obtain_code, request_code, verify_code
 
 
 @pytest.fixture
@@ -80,10 +80,9 @@ def test_mailer_authenticates(
 
 
 def test_request_returns_503_when_smtp_refuses_connection(create_client, closed_port):
-    assert get_error(request_code(create_client(mail_port=closed_port))) == (
-        503,
-        "mail_unavailable",
-    )
+    client = create_client(mail_port=closed_port)
+
+    assert get_error(request_code(client)) == (503, "mail_unavailable")
 
 
 @pytest.mark.parametrize("use_ssl", [False, True])
@@ -94,12 +93,23 @@ def test_request_returns_503_when_smtp_times_out(create_client, unresponsive_por
     assert get_error(request_code(client)) == (503, "mail_unavailable")
 
 
-def test_request_can_be_retried_immediately_after_smtp_failure(client, inbox):
+def test_failed_deliveries_do_not_count_toward_limits_of_email(client, inbox):
     inbox.rejects_recipients = True
-    request_code(client)
+    for _ in range(5):
+        request_code(client)
     inbox.rejects_recipients = False
 
     assert request_code(client).status_code == 200
+
+
+def test_failed_delivery_keeps_previous_code_valid(client, inbox, advance_redis_time):
+    code = obtain_code(client, inbox)
+    advance_redis_time(30)
+    inbox.rejects_recipients = True
+
+    request_code(client)
+
+    assert verify_code(client, code).status_code == 200
 
 
 def test_debug_mode_does_not_print_code(create_client, inbox, monkeypatch, capsys):

@@ -1,6 +1,16 @@
 import pytest
 
-from tests.api import EMAIL, OTHER_EMAIL, get_error, obtain_code, request_code, sign_in, verify_code
+from tests.api import (
+    EMAIL,
+    OTHER_EMAIL,
+    assert_delay,
+    get_error,
+    get_retry_after,
+    obtain_code,
+    request_code,
+    sign_in,
+    verify_code,
+)
 
 
 @pytest.fixture
@@ -19,7 +29,7 @@ def test_second_request_within_30_seconds_is_rejected(client):
     response = request_code(client, "USER@example.org")
 
     assert get_error(response) == (429, "rate_limited")
-    assert int(response.headers["Retry-After"]) == pytest.approx(30, abs=5)
+    assert_delay(get_retry_after(response), 30)
 
 
 def test_resend_is_allowed_after_reported_delay(client, advance_redis_time):
@@ -32,7 +42,7 @@ def test_request_is_allowed_after_retry_after_of_partial_second(client, advance_
     request_code(client)
     advance_redis_time(0.55)
 
-    advance_redis_time(int(request_code(client).headers["Retry-After"]))
+    advance_redis_time(get_retry_after(request_code(client)))
 
     assert request_code(client).status_code == 200
 
@@ -48,7 +58,7 @@ def test_rejected_request_keeps_previous_code_valid(client, inbox):
 def test_fifth_request_reports_delay_until_end_of_hour(client, request_codes):
     request_codes(4)
 
-    assert request_code(client).json["resendAfterSeconds"] == pytest.approx(3480, abs=20)
+    assert_delay(request_code(client).json["resendAfterSeconds"], 3480)
 
 
 def test_sixth_request_in_one_hour_is_rejected(client, request_codes):

@@ -13,7 +13,7 @@ from tests.api import (
     get_error,
     get_incorrect_code,
     obtain_code,
-    send_concurrently,
+    run_concurrently,
     shorten_expiry,
     sign_in,
     verify_code,
@@ -86,7 +86,7 @@ def test_code_expires_after_10_minutes(client, inbox, database, age_minutes, exp
 def test_only_one_concurrent_request_can_use_code(client, inbox):
     code = obtain_code(client, inbox)
 
-    statuses = send_concurrently(client, 4, lambda client: verify_code(client, code))
+    statuses = run_concurrently([lambda: verify_code(client, code).status_code] * 4)
 
     assert Counter(statuses) == {200: 1, 400: 3}
 

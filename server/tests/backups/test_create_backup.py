@@ -109,6 +109,16 @@ def test_retry_inherits_uploaded_files(device):
     assert missing["imageIds"] == [compute_sha256(OTHER_IMAGE)]
 
 
+def test_retry_in_new_session_inherits_uploaded_files(device, second_device, run_due_pruning):
+    device.upload_backup()
+    device.send_request("POST", "/auth/sign-out")
+
+    backup_path = second_device.start_backup()
+    run_due_pruning()
+
+    assert second_device.get_missing_files(backup_path) == {"isDataMissing": False, "imageIds": []}
+
+
 def test_retry_replaces_unfinished_backup_of_session(device):
     earlier_path = device.upload_backup()
 

@@ -48,6 +48,13 @@ def test_replaced_attempt_does_not_count(device):
     assert post_images(device, b"b" * 60).status_code == 201
 
 
+def test_attempt_of_revoked_session_does_not_count(device, second_device):
+    device.upload_backup(DATA, [b"a" * 60])
+    device.send_request("POST", "/auth/sign-out")
+
+    assert post_images(second_device, b"b" * 60).status_code == 201
+
+
 def test_refused_backup_keeps_earlier_attempt(device):
     backup_path = device.upload_backup(DATA, [b"a" * 60])
 

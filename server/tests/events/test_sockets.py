@@ -69,6 +69,14 @@ def record_events(connect_socket, client, database):
     return start_recording
 
 
+def get_connection_errors(base_url, auth):
+    socket, errors = socketio.Client(), []
+    socket.on("connect_error", errors.append)
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        socket.connect(base_url, auth=auth, transports=["websocket"], wait_timeout=30)
+    return errors
+
+
 def test_purchase_notifies_second_device(free_device, second_device, record_events):
     list_events = record_events(second_device)
 
@@ -182,13 +190,15 @@ def test_origin_need_not_match_host(free_device, connect_socket, origin):
     "auth", [None, "token", {"token": 1}, {"token": "unknown"}, {"token": "\ud800"}]
 )
 def test_connection_without_valid_token_is_refused(base_url, auth):
-    socket, errors = socketio.Client(), []
-    socket.on("connect_error", errors.append)
+    assert get_connection_errors(base_url, auth) == [{"message": "unauthorized"}]
 
-    with pytest.raises(socketio.exceptions.ConnectionError):
-        socket.connect(base_url, auth=auth, transports=["websocket"], wait_timeout=30)
 
-    assert errors == [{"message": "unauthorized"}]
+def test_database_outage_is_not_reported_as_unauthorized(start_gunicorn, closed_port):
+    client = start_gunicorn(database_url=f"postgresql://127.0.0.1:{closed_port}/pinfolio")
+
+    errors = get_connection_errors(client.base_url, {"token": "unverified"})
+
+    assert errors == [{"message": "service_unavailable"}]
 
 
 def test_long_polling_is_refused(base_url):

@@ -1,7 +1,7 @@
 import pytest
 
 from pinfolio.routing.valhalla import ValhallaEngine
-from tests.api import get_error, get_route
+from tests.api import assert_delay, get_error, get_retry_after, get_route
 
 VALHALLA_RESPONSE = {
     "code": "Ok",
@@ -88,11 +88,9 @@ def test_route_returns_503_when_valhalla_fails(client, valhalla_handler, status,
 
 def test_route_returns_503_when_valhalla_is_unreachable(create_client, unreachable_port):
     engine = ValhallaEngine(f"http://127.0.0.1:{unreachable_port}", timeout_seconds=0.1)
+    client = create_client(routing_engine=engine)
 
-    assert get_error(get_route(create_client(routing_engine=engine))) == (
-        503,
-        "route_not_available",
-    )
+    assert get_error(get_route(client)) == (503, "route_not_available")
 
 
 def test_route_returns_503_without_engine(create_client):
@@ -106,4 +104,4 @@ def test_route_is_limited_by_client_address(create_client):
     response = get_route(client)
 
     assert get_error(response) == (429, "rate_limited")
-    assert int(response.headers["Retry-After"]) == pytest.approx(60, abs=5)
+    assert_delay(get_retry_after(response), 60)
