@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Banner} from '@/components/Banner';
 import {ChoiceRow} from '@/components/ChoiceRow';
-import {MapTile} from '@/components/MapTile';
+import {MapIcon} from '@/components/MapIcon';
 import {OptionRow} from '@/components/OptionRow';
 import {SearchField} from '@/components/SearchField';
 import {useMapBooks} from '@/hooks/mapBooks';
@@ -13,10 +13,13 @@ import {MAX_MAP_BOOKS, MAX_MARKERS_PER_MAP} from '@/models/limits';
 import type {MapBook} from '@/models/mapBook';
 import {matchesSearchText} from '@/models/search';
 
+import {MapBookTile} from './MapBookTile';
 import {NewMapSheet} from './MapEditorSheet';
 import {SubmitSheet} from './SubmitSheet';
 
 const MIN_MAP_COUNT_FOR_SEARCH = 8;
+/** A sheet mounts every row, and 100 full maps would plot 10,000 dots. */
+const MAX_PLOTTED_MAP_COUNT = 12;
 
 interface MapPickerSheetProps {
   title: string;
@@ -76,14 +79,20 @@ export function MapPickerSheet({
         />
       )}
       <View role="radiogroup" aria-label="Map" className="gap-2">
-        {listedMapBooks.map(({id, name, colour, markerCount}) => (
+        {listedMapBooks.map((mapBook, index) => (
           <ChoiceRow
-            key={id}
-            illustration={<MapTile color={colour} coordinates={[]} size={40} />}
-            label={name}
-            caption={`${markerCount} of ${MAX_MARKERS_PER_MAP} markers`}
-            isSelected={id === selectedMapId}
-            onSelect={() => setSelectedMapId(id)}
+            key={mapBook.id}
+            illustration={
+              index < MAX_PLOTTED_MAP_COUNT ? (
+                <MapBookTile mapBook={mapBook} size={40} />
+              ) : (
+                <MapIcon color={mapBook.colour} size={40} />
+              )
+            }
+            label={mapBook.name}
+            caption={`${mapBook.markerCount} of ${MAX_MARKERS_PER_MAP} markers`}
+            isSelected={mapBook.id === selectedMapId}
+            onSelect={() => setSelectedMapId(mapBook.id)}
           />
         ))}
         {listedMapBooks.length === 0 && searchText !== '' && (

@@ -3,8 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
-import {MapTile} from '@/components/MapTile';
-import {useMarkerCoordinates} from '@/hooks/mapBooks';
+import {MapBookTile} from '@/modals/MapBookTile';
 import {formatCount, formatRelativeTime} from '@/models/formatting';
 import type {MapBookSummary} from '@/models/mapBook';
 
@@ -16,7 +15,6 @@ interface MapCardProps {
 }
 
 export function MapCard({mapBook, currentDate, onEdit, onOpen}: MapCardProps) {
-  const {data: coordinates} = useMarkerCoordinates(mapBook.id);
   const markerCountText = formatCount(mapBook.markerCount, 'marker');
   const updatedText = formatRelativeTime(mapBook.updatedAt, currentDate);
 
@@ -28,7 +26,7 @@ export function MapCard({mapBook, currentDate, onEdit, onOpen}: MapCardProps) {
         accessibilityHint={mapBook.purpose ?? undefined}
         onPress={onOpen}
         className="min-h-24 flex-row items-center gap-3 rounded-xl border border-divider bg-surface py-[11px] pl-[11px] pr-11 active:bg-fill">
-        <MapTile color={mapBook.colour} coordinates={coordinates} size={72} />
+        <MapBookTile mapBook={mapBook} size={72} />
         <View className="flex-1 gap-px">
           <AppText variant="bodyStrong" numberOfLines={2}>
             {mapBook.name}

@@ -1,6 +1,5 @@
 import {AppText} from '@/components/AppText';
-import {MapTile} from '@/components/MapTile';
-import {useMarkerCoordinates} from '@/hooks/mapBooks';
+import {MapBookTile} from '@/modals/MapBookTile';
 import {formatCount} from '@/models/formatting';
 import type {MapBookSummary} from '@/models/mapBook';
 import {findMatchRange} from '@/models/searchMatch';
@@ -19,14 +18,11 @@ export function MapResultRow({
   searchText,
   onPress,
 }: MapResultRowProps) {
-  const {data: coordinates} = useMarkerCoordinates(mapBook.id);
   const markerCountText = formatCount(mapBook.markerCount, 'marker');
 
   return (
     <ResultRow
-      illustration={
-        <MapTile color={mapBook.colour} coordinates={coordinates} size={40} />
-      }
+      illustration={<MapBookTile mapBook={mapBook} size={40} />}
       accessibilityLabel={`${mapBook.name}, ${markerCountText}`}
       onPress={onPress}>
       <MatchText

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
-import {MapTile} from '@/components/MapTile';
+import {MapIcon} from '@/components/MapIcon';
 import {MarkerIcon} from '@/components/MarkerIcon';
 import {useHasLargeText} from '@/components/useHasLargeText';
 import {type DeletedItem, getRemainingDayCount} from '@/models/deletedItem';
@@ -55,7 +55,7 @@ export function DeletedItemRow({
   return (
     <View className="mx-5 flex-row items-center gap-3 border-b border-divider py-3">
       {item.kind === 'mapBook' ? (
-        <MapTile color={item.colour} coordinates={[]} size={40} />
+        <MapIcon color={item.colour} size={40} />
       ) : (
         <MarkerIcon iconId={item.iconId} color={item.iconColour} size={40} />
       )}
