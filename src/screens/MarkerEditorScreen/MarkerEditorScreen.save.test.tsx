@@ -1,6 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton, pressRadio} from '../../../test/interactions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../../test/interactions';
 import {
   deleteAllRows,
   openExistingMarkerEditor,
@@ -85,13 +90,8 @@ it('keeps the fields that an edit does not change', async () => {
 it('creates one marker for two presses on Save before a render', async () => {
   const {services, mapId} = await openNewMarkerEditor();
   await fillField('Title', 'Kiosk');
-  const {onClick} = screen.getByRole('button', {name: 'Save marker'}).props;
 
-  await act(async () => {
-    onClick({nativeEvent: {}});
-    onClick({nativeEvent: {}});
-  });
-
+  await doublePressButton('Save marker');
   await waitUntilEditorCloses();
   expect(await readMarkers(services, mapId)).toHaveLength(1);
 });

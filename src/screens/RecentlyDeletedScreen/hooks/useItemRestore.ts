@@ -2,7 +2,6 @@ import {useState} from 'react';
 
 import {useRestoreMapBook, useRestoreMarkers} from '@/hooks/recentlyDeleted';
 import {useShowToast} from '@/hooks/useShowToast';
-import {useSingleFlight} from '@/hooks/useSingleFlight';
 import type {DeletedItem} from '@/models/deletedItem';
 import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
@@ -21,7 +20,7 @@ export function useItemRestore(): ItemRestore {
   const [pendingItemId, setPendingItemId] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const restoreItem = useSingleFlight(async (item: DeletedItem) => {
+  async function restoreItem(item: DeletedItem) {
     setErrorMessage(null);
     setPendingItemId(item.id);
     try {
@@ -37,7 +36,7 @@ export function useItemRestore(): ItemRestore {
     } finally {
       setPendingItemId(null);
     }
-  });
+  }
 
   return {
     pendingItemId,
