@@ -6,7 +6,6 @@ import {getButton, getField} from '../support/locators';
 import {openMap} from '../support/navigation';
 import {expect, test} from '../support/test';
 
-const DAY_MS = 86_400_000;
 const PLACE_LINK =
   'https://www.google.com/maps/place/Caf%C3%A9+Sol/@41.8,-87.6,14z/data=!3d41.8902!4d-87.6412';
 const SHORT_LINK = 'https://maps.app.goo.gl/AbCdEf123';
@@ -111,54 +110,21 @@ test('selection over the limit', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('selection-limit');
 });
 
-test('tags', async ({app, page, captureScreenshot}) => {
-  await app.open({data: 'everyday'});
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Tags').click();
-  await captureScreenshot('tags');
+test('distance sort without a location', async ({
+  app,
+  page,
+  captureScreenshot,
+}) => {
+  await app.open({data: 'everyday', settings: {location: 'slow'}});
+  await openMap(page);
+  await getButton(page, 'List').click();
+  await getButton(page, 'Sort: Newest').click();
+  await page.getByRole('radio', {name: 'Distance'}).click();
+  await captureScreenshot('sort-distance-locating');
 
-  await getButton(page, /^espresso, /).click();
-  await captureScreenshot('tags-rename');
-
-  await getField(page, 'Tag name').fill('quiet');
-  await captureScreenshot('tags-merge');
-});
-
-test('recently deleted', async ({app, page, captureScreenshot}) => {
-  await app.open({data: 'everyday', settings: {hasMapsKey: false}});
-  await openMap(page, 'Weekend hikes');
-  await getButton(page, 'Select markers').click();
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Delete').click();
-  await page.getByRole('dialog').getByLabel('Delete', {exact: true}).click();
-  await getButton(page, 'Dismiss message').click();
-  await app.updateSettings({clockOffsetMs: 27 * DAY_MS});
-  await getButton(page, 'Edit map').click();
-  await getButton(page, 'Delete map').click();
-  await getButton(page, 'Delete').click();
-  await app.restart();
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Recently deleted').click();
-  await captureScreenshot('recently-deleted');
-
-  await getButton(page, /^Restore /)
-    .nth(1)
-    .click();
-  await captureScreenshot('recently-deleted-map-gone');
-
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Delete all').click();
-  await captureScreenshot('recently-deleted-delete-all');
-
-  await getButton(page, 'Delete all').click();
-  await captureScreenshot('recently-deleted-empty');
-});
-
-test('no tags', async ({app, page, captureScreenshot}) => {
-  await app.open();
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Tags').click();
-  await captureScreenshot('tags-empty');
+  await app.updateSettings({location: 'denied'});
+  await expect(page.getByText('Sorting by distance needs')).toBeVisible();
+  await captureScreenshot('sort-distance-no-location');
 });
 
 test('pasted marker and its draft', async ({app, page, captureScreenshot}) => {

@@ -95,3 +95,21 @@ test('extremes', async ({app, page, captureScreenshot}) => {
   await getButton(page, 'List').click();
   await captureScreenshot('map-view-list-empty');
 });
+
+test('deleted map', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday', settings: {hasMapsKey: false}});
+  await getButton(page, 'Edit Chicago coffee').click();
+  await getButton(page, 'Delete map').click();
+  await app.waitUntilIdle();
+  // The card stays until the list has been read again.
+  await app.updateSettings({
+    databaseReads: 'slow',
+    faultSqlPattern: 'AS markerCount',
+  });
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Dismiss message').click();
+  await openMap(page);
+  await app.updateSettings({databaseReads: 'normal'});
+  await expect(page.getByText('This map was deleted')).toBeVisible();
+  await captureScreenshot('map-view-deleted');
+});

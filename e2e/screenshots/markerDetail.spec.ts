@@ -71,3 +71,20 @@ test('extremes', async ({app, page, captureScreenshot}) => {
   await getButton(page, /^Copy coordinates/).scrollIntoViewIfNeeded();
   await captureScreenshot('marker-detail-longest-scrolled');
 });
+
+test('deleted marker', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'everyday'});
+  await openMarker(page);
+  await getButton(page, 'Delete marker').click();
+  // The row stays until the list has been read again.
+  await app.updateSettings({
+    databaseReads: 'slow',
+    faultSqlPattern: 'coverImagePath',
+  });
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Dismiss message').click();
+  await getButton(page, 'Corner Roastery').click();
+  await app.updateSettings({databaseReads: 'normal'});
+  await expect(page.getByText('This marker was deleted')).toBeVisible();
+  await captureScreenshot('marker-detail-deleted');
+});

@@ -33,6 +33,7 @@ async function openExistingMarkerEditor(
 test('new marker', async ({app, page, captureScreenshot}) => {
   await app.open({data: 'everyday', settings: {location: 'granted'}});
   await openNewMarkerEditor(page);
+  await getField(page, 'Title').clear();
   await captureScreenshot('marker-editor-new');
 
   await getField(page, 'Tags').fill('a tag that is much too long to be saved');
@@ -203,4 +204,19 @@ test('limits', async ({app, page, captureScreenshot}) => {
 
   await getButton(page, 'Show all 100 photos').click();
   await captureScreenshot('marker-editor-all-images');
+});
+
+test('full map', async ({app, page, captureScreenshot}) => {
+  await app.open({data: 'extremes', settings: {location: 'granted'}});
+  // Add is enabled until the markers have been read.
+  await app.updateSettings({
+    databaseReads: 'slow',
+    faultSqlPattern: 'coverImagePath',
+  });
+  await openMap(page, LONGEST_MAP_NAME);
+  await getButton(page, 'Add at my location').click();
+  await expect(page.getByText('New marker')).toBeVisible();
+  await app.updateSettings({databaseReads: 'normal'});
+  await getButton(page, 'Save marker').click();
+  await captureScreenshot('marker-editor-marker-limit');
 });
