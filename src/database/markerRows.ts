@@ -40,8 +40,9 @@ export function getFieldValues(fields: MarkerFields): SqlValue[] {
   ];
 }
 
+/** Converts `row` in place, because an export would otherwise copy 10,000 rows. */
 export function parseMarkerRow(row: MarkerRow): Marker {
-  return {...row, tags: JSON.parse(row.tags)};
+  return Object.assign(row, {tags: JSON.parse(row.tags)});
 }
 
 /** Gives each marker its members of `images`, in the order of `images`. */

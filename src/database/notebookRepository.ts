@@ -1,5 +1,5 @@
 import type {MapBookSummary} from '@/models/mapBook';
-import type {MarkerWithImages} from '@/models/marker';
+import type {Marker, MarkerWithImages} from '@/models/marker';
 import type {NotebookCounts} from '@/models/notebookContents';
 import type {Tag} from '@/models/tag';
 
@@ -11,7 +11,7 @@ import {
 } from './database';
 import {purgeAllDeletedRows} from './deletedItemRepository';
 import {listMapBooks} from './mapBookRepository';
-import {listMarkersWithImages} from './markerRepository';
+import {listMarkers, listMarkersWithImages} from './markerRepository';
 import {listTags} from './tagRepository';
 
 /** Maps and markers are oldest first, so inserting them again keeps their order. */
@@ -19,6 +19,7 @@ export interface NotebookSnapshot {
   mapBooks: MapBookSummary[];
   tags: Tag[];
   listMarkers(mapId: string): Promise<MarkerWithImages[]>;
+  listMarkersWithoutImages(mapId: string): Promise<Marker[]>;
 }
 
 /**
@@ -35,6 +36,8 @@ export function readNotebookSnapshot<Result>(
       mapBooks: (await listMapBooks(transaction)).reverse(),
       tags: await listTags(transaction),
       listMarkers: mapId => listMarkersWithImages(transaction, mapId),
+      listMarkersWithoutImages: async mapId =>
+        (await listMarkers(transaction, mapId)).reverse(),
     }),
   );
 }

@@ -31,7 +31,8 @@ export const CREATE_NOTEBOOK = [
   ) STRICT`,
 
   // Covers the marker counts and coordinates of the map list.
-  'CREATE INDEX markers_by_map ON markers (map_id, latitude, longitude)',
+  `CREATE INDEX markers_by_map
+    ON markers (map_id, created_at, latitude, longitude)`,
 
   // Results of normalizeSearchText, apart so that a search scans no other column.
   `CREATE TABLE marker_search_texts (

@@ -51,12 +51,12 @@ async function writeCsvFile(
 ): Promise<void> {
   await readNotebookSnapshot(
     notebook.database,
-    async ({mapBooks, listMarkers}) => {
+    async ({mapBooks, listMarkersWithoutImages}) => {
       await files.writeText(path, BYTE_ORDER_MARK + formatRows([HEADER]));
       for (const {id, name} of mapBooks.filter(
         ({markerCount}) => markerCount > 0,
       )) {
-        const markers = await listMarkers(id);
+        const markers = await listMarkersWithoutImages(id);
         await files.appendText(
           path,
           formatRows(markers.map(marker => createRow(name, marker))),
