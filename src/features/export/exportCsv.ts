@@ -68,7 +68,9 @@ async function writeCsvFile(
 
 function formatRows(rows: string[][]): string {
   // Spreadsheets in many locales split an unquoted cell at a semicolon or tab.
-  const csv = Papa.unparse(rows, {quotes: cell => /[;\t]/.test(cell)});
+  const csv = Papa.unparse(rows, {
+    quotes: cell => cell.includes(';') || cell.includes('\t'),
+  });
   return `${csv}\r\n`;
 }
 
