@@ -31,11 +31,6 @@ const VARIANTS = {
   destructiveText: {classes: 'active:bg-errorSoft', contentColor: 'error'},
 } satisfies Record<string, ButtonAppearance>;
 
-const DISABLED_APPEARANCE: ButtonAppearance = {
-  classes: 'bg-fill active:bg-fill',
-  contentColor: 'textTertiary',
-};
-
 const SIZE_CLASSES = {
   form: 'min-h-[52px] rounded-xl px-4',
   bar: 'min-h-12 rounded-xl px-3',
@@ -68,7 +63,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const {classes, contentColor} = isDisabled
-    ? DISABLED_APPEARANCE
+    ? getDisabledAppearance(variant)
     : VARIANTS[variant];
 
   return (
@@ -105,4 +100,14 @@ export function Button({
       )}
     </Pressable>
   );
+}
+
+function getDisabledAppearance(
+  variant: keyof typeof VARIANTS,
+): ButtonAppearance {
+  const isTextOnly = variant === 'text' || variant === 'destructiveText';
+  return {
+    classes: isTextOnly ? 'active:bg-transparent' : 'bg-fill active:bg-fill',
+    contentColor: 'textTertiary',
+  };
 }
