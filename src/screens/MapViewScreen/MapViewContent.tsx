@@ -35,7 +35,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
   const {hasMapsKey} = useServices().configuration;
   const [isListMode, setIsListMode] = useState(!hasMapsKey);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const isFull = (markers?.length ?? 0) >= MAX_MARKERS_PER_MAP;
+  const isFull = (mapBook?.markerCount ?? 0) >= MAX_MARKERS_PER_MAP;
   const filter = useMarkerFilter(markers);
   const selection = useMarkerSelection(filter.matchingMarkers);
   const location = useMapLocation();
