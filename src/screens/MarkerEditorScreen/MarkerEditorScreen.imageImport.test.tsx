@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {writeFakeImage} from '../../../test/fakes/FakeImageResizer';
 import {pressButton} from '../../../test/interactions';
@@ -48,6 +48,23 @@ it('waits for pending imports before it saves', async () => {
   await unblockResizer();
 
   expect((await waitForSavedMarker(editor)).imageCount).toBe(2);
+});
+
+it('closes beneath a file that arrives while Save waits', async () => {
+  const {editor, unblockResizer} = await openEditorWithPendingImports(1);
+  await pressButton('Save marker');
+  await act(() =>
+    editor.services.documents.receiveDocument({
+      fileName: 'trip.csv',
+      content: 'name,lat,lon\nA,1,2',
+    }),
+  );
+  await screen.findByText('1 marker ready');
+
+  await unblockResizer();
+  await waitForSavedMarker(editor);
+
+  expect(screen.getByText('1 marker ready')).toBeOnTheScreen();
 });
 
 it('stays open when an import fails while Save waits', async () => {

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   type NavigationAction,
   useNavigation,
   usePreventRemove,
@@ -51,7 +52,11 @@ export function useEditorExit({
   // usePreventRemove blocks goBack until its own effects have seen isSaved.
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      // The target closes this screen even if an incoming file has opened another above it.
+      navigation.dispatch(state => ({
+        ...CommonActions.goBack(),
+        target: state.key,
+      }));
       showToast('Marker saved');
     }
   }, [isSaved, navigation, showToast]);
