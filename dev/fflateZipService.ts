@@ -1,5 +1,6 @@
 import {type Zippable, unzipSync, zipSync} from 'fflate';
 
+import {getParentDirectory} from '@/models/filePath';
 import type {FileService} from '@/services/FileService';
 import type {ZipEntry, ZipService} from '@/services/ZipService';
 
@@ -52,7 +53,7 @@ export function createFflateZipService(
           throw new Error(`Entry ${entryPath} leaves outputDirectory`);
         }
         const path = `${outputDirectory}/${entryPath}`;
-        await createDirectory(path.slice(0, path.lastIndexOf('/')));
+        await createDirectory(getParentDirectory(path));
         await writeBytes(path, bytes);
       }
     },

@@ -1,7 +1,6 @@
 import {decode} from '@mapbox/polyline';
 
-import type {Coordinate} from '@/models/coordinate';
-import {formatPosition} from '@/models/mapAppLinks';
+import {type Coordinate, formatCoordinateParameter} from '@/models/coordinate';
 
 import type {ApiClient} from './createApiClient';
 import type {operations} from './generated/schema';
@@ -21,8 +20,8 @@ export async function fetchRoute(
   signal?: AbortSignal,
 ): Promise<DrivingRoute> {
   const params: operations['getRoute']['parameters']['query'] = {
-    from: formatPosition(origin),
-    to: formatPosition(destination),
+    from: formatCoordinateParameter(origin),
+    to: formatCoordinateParameter(destination),
     mode: 'driving',
   };
   const {distanceMeters, durationSeconds, polyline} = await api.sendRequest<

@@ -1,8 +1,7 @@
 import axios from 'axios';
 import {z} from 'zod';
 
-import type {Coordinate} from '@/models/coordinate';
-import {formatPosition} from '@/models/mapAppLinks';
+import {type Coordinate, formatCoordinateParameter} from '@/models/coordinate';
 import type {StreetViewConfiguration} from '@/services/Configuration';
 
 import {REQUEST_TIMEOUT_MS} from './createApiClient';
@@ -27,7 +26,7 @@ export async function findPanoramaId(
   const response = await axios
     .get<unknown>(metadataUrl, {
       params: {
-        location: formatPosition(coordinate),
+        location: formatCoordinateParameter(coordinate),
         radius: SEARCH_RADIUS_METERS,
         source: 'outdoor',
         key: metadataKey,

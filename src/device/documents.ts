@@ -7,11 +7,12 @@ import {
   types,
 } from '@react-native-documents/picker';
 
+import {getFileName} from '@/models/filePath';
 import type {DocumentService, LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
 import type {OutgoingFile} from '@/services/ShareService';
 
-import {convertPathToUri, convertUriToPath, getFileName} from './fileUri';
+import {convertPathToUri, convertUriToPath} from './fileUri';
 import {listenForIncomingDocuments} from './incomingDocuments';
 
 export function createDocumentService(files: FileService): DocumentService {

@@ -10,7 +10,3 @@ export function convertUriToPath(uri: string): string {
   }
   return decodeURIComponent(uri.slice(FILE_SCHEME.length));
 }
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}

@@ -1,6 +1,7 @@
 import {Linking, Platform} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
+import {getFileName} from '@/models/filePath';
 import type {
   DocumentService,
   IncomingDocument,
@@ -8,7 +9,7 @@ import type {
 import type {FileService} from '@/services/FileService';
 import {createEventQueue} from '@/services/eventQueue';
 
-import {convertUriToPath, getFileName} from './fileUri';
+import {convertUriToPath} from './fileUri';
 
 /** Copies each document on arrival, because access to the original can end before the app unlocks. */
 export function listenForIncomingDocuments(

@@ -37,6 +37,14 @@ export function formatCoordinate({latitude, longitude}: Coordinate): string {
   return `${formatFixed(latitude, 5)}, ${formatFixed(longitude, 5)}`;
 }
 
+/** The form that URLs take, for example "35.68124,139.76713". */
+export function formatCoordinateParameter({
+  latitude,
+  longitude,
+}: Coordinate): string {
+  return `${formatDegrees(latitude)},${formatDegrees(longitude)}`;
+}
+
 /** A decimal with at most 7 fraction digits (about 1 cm) and no exponent. */
 export function formatDegrees(value: number): string {
   return formatFixed(value, 7).replace(/\.?0+$/, '');

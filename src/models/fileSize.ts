@@ -13,3 +13,7 @@ export function formatFileSize(sizeBytes: number): string {
   const roundedValue = Number(value.toFixed(value < 10 ? 1 : 0));
   return `${formatNumber(roundedValue)} ${UNITS[unitIndex]}`;
 }
+
+export function sumSizeBytes(entries: readonly {sizeBytes: number}[]): number {
+  return entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+}

@@ -1,4 +1,8 @@
-import {type Coordinate, formatDegrees} from './coordinate';
+import {
+  type Coordinate,
+  formatCoordinateParameter,
+  formatDegrees,
+} from './coordinate';
 
 export interface TitledCoordinate extends Coordinate {
   title: string;
@@ -15,12 +19,12 @@ export function createGeoUrl(target: TitledCoordinate): string {
   const label = encodeURIComponent(target.title)
     .replaceAll('(', '%28')
     .replaceAll(')', '%29');
-  return `geo:0,0?q=${formatPosition(target)}(${label})`;
+  return `geo:0,0?q=${formatCoordinateParameter(target)}(${label})`;
 }
 
 /** For iOS. Each scheme must be listed in Info.plist under LSApplicationQueriesSchemes. */
 export function createMapAppLinks(target: TitledCoordinate): MapAppLink[] {
-  const position = formatPosition(target);
+  const position = formatCoordinateParameter(target);
   const latitude = formatDegrees(target.latitude);
   const longitude = formatDegrees(target.longitude);
   const label = encodeURIComponent(target.title);
@@ -38,10 +42,5 @@ export function createMapAppLinks(target: TitledCoordinate): MapAppLink[] {
 }
 
 export function createWebMapUrl(coordinate: Coordinate): string {
-  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(formatPosition(coordinate))}`;
-}
-
-/** For example "35.68124,139.76713". */
-export function formatPosition({latitude, longitude}: Coordinate): string {
-  return `${formatDegrees(latitude)},${formatDegrees(longitude)}`;
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(formatCoordinateParameter(coordinate))}`;
 }

@@ -112,7 +112,3 @@ export function assertFileSize(sizeBytes: number, maxSizeBytes: number): void {
     });
   }
 }
-
-export function sumSizeBytes(entries: readonly {sizeBytes: number}[]): number {
-  return entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-}

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import {exportArchive} from '@/features/export/exportArchive';
 import {getImagePath} from '@/features/images/imagePaths';
 import type {BackupSummary} from '@/models/backup';
+import {sumSizeBytes} from '@/models/fileSize';
 import type {DocumentService} from '@/services/DocumentService';
 import type {OutgoingFile} from '@/services/ShareService';
 import type {ZipService} from '@/services/ZipService';
@@ -11,7 +12,6 @@ import {
   IMAGE_DIRECTORY_NAME,
   getDistinctImages,
   getImageEntryPath,
-  sumSizeBytes,
 } from './backupFormat';
 import {
   type BackupStorage,

@@ -9,12 +9,12 @@ import {
 import {ApiError, ConnectionError} from '@/api/errors';
 import {downloadFile} from '@/api/transfers';
 import {runInStagingDirectory} from '@/features/export/stagingDirectory';
+import {sumSizeBytes} from '@/models/fileSize';
 
 import {
   IMAGE_DIRECTORY_NAME,
   getDistinctImages,
   getImageEntryPath,
-  sumSizeBytes,
 } from './backupFormat';
 import type {CloudBackupDependencies} from './createCloudBackup';
 import {InvalidBackupError} from './errors';

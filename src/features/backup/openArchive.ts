@@ -1,5 +1,5 @@
-import {getParentDirectory} from '@/features/images/imageFiles';
 import {StorageFullError, translateStorageError} from '@/models/errors';
+import {getParentDirectory} from '@/models/filePath';
 import type {Services} from '@/services/Services';
 import type {ZipEntry} from '@/services/ZipService';
 

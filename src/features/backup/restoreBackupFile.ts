@@ -1,14 +1,11 @@
 import {runInStagingDirectory} from '@/features/export/stagingDirectory';
-import {getParentDirectory} from '@/features/images/imageFiles';
 import type {BackupSummary} from '@/models/backup';
+import {getParentDirectory} from '@/models/filePath';
+import {sumSizeBytes} from '@/models/fileSize';
 import type {FileService} from '@/services/FileService';
 
 import {type BackupEntries, findBackupEntries} from './archiveListing';
-import {
-  IMAGE_DIRECTORY_NAME,
-  getImageEntryPath,
-  sumSizeBytes,
-} from './backupFormat';
+import {IMAGE_DIRECTORY_NAME, getImageEntryPath} from './backupFormat';
 import type {BackupFileDependencies} from './createBackupFile';
 import {InvalidBackupError} from './errors';
 import {type Archive, openArchive} from './openArchive';

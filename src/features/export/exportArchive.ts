@@ -1,4 +1,4 @@
-import {sumSizeBytes} from '@/features/backup/backupFormat';
+import {sumSizeBytes} from '@/models/fileSize';
 import type {Services} from '@/services/Services';
 
 import {createExportPath} from './exportFiles';

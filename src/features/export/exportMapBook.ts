@@ -1,10 +1,10 @@
 import {findMapBook} from '@/database/mapBookRepository';
 import {listMarkersWithImages} from '@/database/markerRepository';
-import {sumSizeBytes} from '@/features/backup/backupFormat';
 import {getImagePath} from '@/features/images/imagePaths';
 import type {Notebook} from '@/features/notebook/notebook';
 import {NotFoundError} from '@/models/errors';
 import {createSafeFileName} from '@/models/fileName';
+import {sumSizeBytes} from '@/models/fileSize';
 import type {MarkerImage} from '@/models/markerImage';
 import type {ProgressControls} from '@/models/progress';
 import type {FileService} from '@/services/FileService';

@@ -1,4 +1,4 @@
-import {getParentDirectory} from '@/features/images/imageFiles';
+import {getParentDirectory} from '@/models/filePath';
 import type {FileService} from '@/services/FileService';
 
 import {createExportPath} from './exportFiles';

@@ -1,14 +1,11 @@
 import pLimit, {type LimitFunction} from 'p-limit';
 
 import {translateStorageError} from '@/models/errors';
+import {getParentDirectory} from '@/models/filePath';
 import type {ImageFile, ImageSize} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
-import {
-  type ImageServices,
-  getParentDirectory,
-  writeResizedImage,
-} from './imageFiles';
+import {type ImageServices, writeResizedImage} from './imageFiles';
 import {createRelativePath, getImagePath} from './imagePaths';
 
 const IMAGE_RESIZE_OPTIONS = {maxEdgePixels: 2048, quality: 0.8};

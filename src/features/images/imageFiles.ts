@@ -1,4 +1,5 @@
 import {InsufficientSpaceError} from '@/models/errors';
+import {getParentDirectory} from '@/models/filePath';
 import type {ImageSize} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 import type {ResizeOptions} from '@/services/ImageResizerService';
@@ -43,8 +44,4 @@ export async function writeResizedImage(
     throw error;
   }
   return {width, height};
-}
-
-export function getParentDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
 }

@@ -1,8 +1,8 @@
 import {v4 as createUuid} from 'uuid';
 
 import {deleteTemporaryPath} from '@/features/export/stagingDirectory';
-import {getParentDirectory} from '@/features/images/imageFiles';
 import {createSafeFileName} from '@/models/fileName';
+import {getParentDirectory} from '@/models/filePath';
 import type {LocalDocument} from '@/services/DocumentService';
 import type {FileService} from '@/services/FileService';
 import type {Services} from '@/services/Services';
@@ -23,10 +23,6 @@ export async function stageDocument(
   const documentPath = `${await createImportDirectory(files)}/${safeFileName}`;
   await files.moveFile(path, documentPath);
   return documentPath;
-}
-
-export function getDocumentName(documentPath: string): string {
-  return documentPath.slice(documentPath.lastIndexOf('/') + 1);
 }
 
 /** `documentPath` must come from `stageDocument`. */

@@ -1,5 +1,7 @@
+import {getFileName} from '@/models/filePath';
+
 import {resolveImages} from './archiveEntries';
-import {type ImportServices, getDocumentName} from './importFiles';
+import type {ImportServices} from './importFiles';
 import type {ImportSource} from './importSource';
 import {parseLocalFile} from './parseLocalFile';
 import type {ParseOptions} from './parsing';
@@ -14,7 +16,7 @@ export async function readImportSource(
   const result = await parseLocalFile(
     services.files,
     documentPath,
-    getDocumentName(documentPath),
+    getFileName(documentPath),
     options,
   );
   switch (result.kind) {

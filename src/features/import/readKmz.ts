@@ -1,5 +1,7 @@
-import {DATA_FILE_NAME, sumSizeBytes} from '@/features/backup/backupFormat';
+import {DATA_FILE_NAME} from '@/features/backup/backupFormat';
 import {StorageFullError, translateStorageError} from '@/models/errors';
+import {getFileName} from '@/models/filePath';
+import {sumSizeBytes} from '@/models/fileSize';
 import type {ZipEntry} from '@/services/ZipService';
 
 import {
@@ -7,11 +9,7 @@ import {
   filterFileEntries,
   resolveImages,
 } from './archiveEntries';
-import {
-  type ImportServices,
-  getDocumentName,
-  runWithExtractedEntry,
-} from './importFiles';
+import {type ImportServices, runWithExtractedEntry} from './importFiles';
 import {
   type ImportContents,
   type ImportSource,
@@ -46,7 +44,7 @@ export async function readKmz(
   const kmlEntries = entries.filter(({path}) => KML_EXTENSION.test(path));
   if (kmlEntries.length === 0) {
     const isBackup = entries.some(
-      ({path}) => getDocumentName(path) === DATA_FILE_NAME,
+      ({path}) => getFileName(path) === DATA_FILE_NAME,
     );
     return {kind: isBackup ? 'backup' : 'archiveWithoutKml'};
   }
@@ -121,7 +119,7 @@ async function parseArchiveEntry(
 ): Promise<EntryResult> {
   // An unnamed map takes the name of its file, and "doc" identifies nothing.
   const fileName =
-    entry.path === ROOT_ENTRY_PATH ? getDocumentName(archivePath) : entry.path;
+    entry.path === ROOT_ENTRY_PATH ? getFileName(archivePath) : entry.path;
   try {
     const result = await runWithExtractedEntry(
       services,

@@ -2,9 +2,9 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {Banner} from '@/components/Banner';
-import {getDocumentName} from '@/features/import/importFiles';
 import type {ImportContents} from '@/features/import/importSource';
 import type {DestinationMap} from '@/models/destinationMap';
+import {getFileName} from '@/models/filePath';
 import {getWriteErrorMessage} from '@/models/writeErrorMessage';
 
 import {DestinationSheet} from './components/DestinationSheet';
@@ -117,7 +117,7 @@ export function ImportPreview({
             <>
               <View className="gap-5 px-5 pb-4 pt-3">
                 <SummarySection
-                  fileName={getDocumentName(documentPath)}
+                  fileName={getFileName(documentPath)}
                   maps={maps}
                   addedMarkers={addedMarkers}
                   isReady={violation === null}

@@ -1,11 +1,9 @@
 import {useEffect, useState} from 'react';
 
-import {
-  deleteStagedDocument,
-  getDocumentName,
-} from '@/features/import/importFiles';
+import {deleteStagedDocument} from '@/features/import/importFiles';
 import type {ColumnPreview, ParseOptions} from '@/features/import/parsing';
 import {useDestinationMaps, useImportSource} from '@/hooks/importPreview';
+import {getFileName} from '@/models/filePath';
 import type {RouteProps} from '@/routes/routes';
 import {useServices} from '@/services/ServicesContext';
 
@@ -65,7 +63,7 @@ export function ImportPreviewScreen({
     );
   }
   if (source === undefined || mapsQuery.data === undefined) {
-    return <ReadingState fileName={getDocumentName(documentPath)} />;
+    return <ReadingState fileName={getFileName(documentPath)} />;
   }
   if (source.kind !== 'contents' && source.kind !== 'ambiguousColumns') {
     return options.encoding === undefined ? (

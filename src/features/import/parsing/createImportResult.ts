@@ -1,4 +1,5 @@
 import {coordinateSchema} from '@/models/coordinate';
+import {getFileName} from '@/models/filePath';
 import {
   MAX_MAP_NAME_LENGTH,
   MAX_MAP_PURPOSE_LENGTH,
@@ -86,10 +87,9 @@ function countItems({items}: SourceFile): number {
 }
 
 function getDefaultMapName(source: SourceFile, fileName: string): string {
-  const baseName = fileName.slice(fileName.lastIndexOf('/') + 1);
   return (
     normalizeSingleLineText(source.name ?? '') ||
-    normalizeSingleLineText(baseName.replace(/\.\w+$/, '')) ||
+    normalizeSingleLineText(getFileName(fileName).replace(/\.\w+$/, '')) ||
     FALLBACK_MAP_NAME
   );
 }

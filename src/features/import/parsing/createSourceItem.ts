@@ -88,11 +88,12 @@ function resolvePosition(
   }
   // Files made from spreadsheets repeat the geometry in their properties.
   const {position, sources} = findPropertyPosition(properties);
-  const isRepeated = formatPosition(position) === formatPosition(geometry);
+  const isRepeated =
+    formatSourcePosition(position) === formatSourcePosition(geometry);
   return {position: geometry, sources: isRepeated ? sources : []};
 }
 
-function formatPosition(position: SourcePosition): string {
+function formatSourcePosition(position: SourcePosition): string {
   return typeof position === 'string'
     ? position
     : position.map(formatCoordinate).join();

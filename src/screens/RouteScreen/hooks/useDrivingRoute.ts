@@ -4,8 +4,7 @@ import {type DrivingRoute, fetchRoute} from '@/api/routing';
 import {queryKeys} from '@/hooks/queryKeys';
 import {useApiClient} from '@/hooks/useApiClient';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import type {Coordinate} from '@/models/coordinate';
-import {formatPosition} from '@/models/mapAppLinks';
+import {type Coordinate, formatCoordinateParameter} from '@/models/coordinate';
 
 import type {LocationFailure, RouteOrigin} from './useRouteOrigin';
 
@@ -32,8 +31,8 @@ export function useDrivingRoute(
     refetch,
   } = useQuery({
     queryKey: queryKeys.route(
-      coordinate ? formatPosition(coordinate) : '',
-      formatPosition(destination),
+      coordinate ? formatCoordinateParameter(coordinate) : '',
+      formatCoordinateParameter(destination),
     ),
     queryFn: coordinate
       ? ({signal}) => fetchRoute(api, coordinate, destination, signal)

@@ -3,8 +3,7 @@ import {type UseQueryResult, useQuery} from '@tanstack/react-query';
 import {findPanoramaId} from '@/api/streetView';
 import {queryKeys} from '@/hooks/queryKeys';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import type {Coordinate} from '@/models/coordinate';
-import {formatPosition} from '@/models/mapAppLinks';
+import {type Coordinate, formatCoordinateParameter} from '@/models/coordinate';
 import {useServices} from '@/services/ServicesContext';
 
 /** Until it has a result, the query runs again on each reconnect. */
@@ -15,7 +14,7 @@ export function usePanoramaId(
   const isOnline = useIsOnline();
 
   return useQuery({
-    queryKey: queryKeys.panorama(formatPosition(coordinate)),
+    queryKey: queryKeys.panorama(formatCoordinateParameter(coordinate)),
     queryFn: ({signal}) => findPanoramaId(streetView, coordinate, signal),
     enabled: isOnline,
     staleTime: Infinity,
