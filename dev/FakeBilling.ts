@@ -10,7 +10,7 @@ export const BILLING_OUTCOMES = [
   'unavailable',
 ] as const;
 
-export const FAKE_PRODUCT = {
+const FAKE_PRODUCT = {
   productId: 'pinfolio_plus_monthly',
   displayPrice: '£2.99',
 };

@@ -12,7 +12,7 @@ import {fillField, pressButton} from './interactions';
 import {type RenderedApp, renderApp} from './renderApp';
 import {runWithNotebook} from './seed';
 
-export const TEST_EMAIL = 'user@example.org';
+const TEST_EMAIL = 'user@example.org';
 
 /** Stores a session as a sign-in would, and returns the user's id. */
 export async function seedSession(

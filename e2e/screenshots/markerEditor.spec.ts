@@ -4,11 +4,10 @@ import {
   LONGEST_MAP_NAME,
   LONGEST_MARKER_TITLE,
 } from '../../dev/sampleData/extremes/names';
+import {LONG_PRESS_DURATION_MS} from '../support/AppDriver';
 import {getButton, getField} from '../support/locators';
 import {openListedMarker, openMap, openMarker} from '../support/navigation';
 import {expect, test} from '../support/test';
-
-const LONG_PRESS_DURATION_MS = 700;
 
 function scrollToCenter(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView({block: 'center'}));

@@ -12,7 +12,7 @@ const SAMPLE_IMAGE_PATTERN = path.resolve(
   '../../dev/sampleData/photos/*.jpg',
 );
 const LAUNCH_TIMEOUT_MS = 100_000;
-const LONG_PRESS_DURATION_MS = 700;
+export const LONG_PRESS_DURATION_MS = 700;
 /** Outlasts a test, so a slow operation ends only when the test changes its mode. */
 const SLOW_DELAY_MS = 600_000;
 

@@ -1,12 +1,15 @@
 import {LimitExceededError, NotFoundError, StorageFullError} from './errors';
 
+export const STORAGE_FULL_MESSAGE =
+  'Your phone’s storage is full. Free up some space and try again.';
+
 /** The user's message for a failed transaction on existing maps or markers. */
 export function getWriteErrorMessage(error: unknown): string {
   if (error instanceof LimitExceededError) {
     return `${describeLimit(error)} Nothing was changed.`;
   }
   if (error instanceof StorageFullError) {
-    return 'Your phone’s storage is full. Free up some space and try again.';
+    return STORAGE_FULL_MESSAGE;
   }
   if (error instanceof NotFoundError) {
     return 'That map or marker no longer exists. Nothing was changed.';

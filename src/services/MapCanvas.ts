@@ -3,11 +3,11 @@ import type {EdgeInsets} from 'react-native-safe-area-context';
 
 import type {Coordinate, Region} from '@/models/coordinate';
 import type {MarkerIconId} from '@/models/markerIcons';
+import type {MapType} from '@/models/preferences';
 
 export const ROUTE_LINE_WIDTH = 6;
 export const ROUTE_CASING_WIDTH = 10;
-
-export type MapType = 'standard' | 'satellite' | 'terrain';
+export const NO_PADDING: EdgeInsets = {top: 0, right: 0, bottom: 0, left: 0};
 
 export interface MapCanvasMarker extends Coordinate {
   id: string;

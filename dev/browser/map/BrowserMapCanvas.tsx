@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef} from 'react';
 
-import type {MapCanvasProps} from '@/services/MapCanvas';
+import {type MapCanvasProps, NO_PADDING} from '@/services/MapCanvas';
 
 import {USER_COORDINATE} from '../services/FakeLocationService';
 import {BrowserMapMarker} from './BrowserMapMarker';
@@ -17,8 +17,6 @@ import {
   fitRegion,
   isInViewport,
 } from './viewport';
-
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 
 export function BrowserMapCanvas({
   ref,

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useColorScheme} from 'react-native';
 
 import type {Coordinate} from '@/models/coordinate';
-import type {MapType} from '@/services/MapCanvas';
+import type {MapType} from '@/models/preferences';
 import {useThemeColors} from '@/theme/useThemeColors';
 
 import {

@@ -3,7 +3,7 @@ import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import MapView, {PROVIDER_GOOGLE} from 'react-native-maps';
 
 import type {Coordinate} from '@/models/coordinate';
-import type {MapCanvasProps} from '@/services/MapCanvas';
+import {type MapCanvasProps, NO_PADDING} from '@/services/MapCanvas';
 import {useThemeColors} from '@/theme/useThemeColors';
 
 import {GoogleMapMarker, getMarkerKey} from './GoogleMapMarker';
@@ -12,8 +12,6 @@ import {createMapStyle} from './mapStyle';
 import {useLatestRef} from './useLatestRef';
 import {useNativeCamera} from './useNativeCamera';
 import {getCameraForRegion} from './viewport';
-
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 
 export function GoogleMapCanvas({
   ref,

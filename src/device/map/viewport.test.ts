@@ -1,6 +1,7 @@
+import {NO_PADDING} from '@/services/MapCanvas';
+
 import {getCameraForRegion, isPointInViewport} from './viewport';
 
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 // 256 points remain inside the margins: the size of the world at zoom 0.
 const VIEWPORT = {width: 320, height: 320, padding: NO_PADDING};
 const ORIGIN = {latitude: 0, longitude: 0, latitudeDelta: 0, longitudeDelta: 0};

@@ -2,7 +2,7 @@ import {RETENTION_DAYS} from '@/models/deletedItem';
 import {LimitExceededError, StorageFullError} from '@/models/errors';
 import {formatCount} from '@/models/formatting';
 import {MAX_MAP_BOOKS} from '@/models/limits';
-import {getWriteErrorMessage} from '@/models/writeErrorMessage';
+import {STORAGE_FULL_MESSAGE} from '@/models/writeErrorMessage';
 
 export const MAP_LIMIT_MESSAGE = `You have ${MAX_MAP_BOOKS} maps, the most you can keep. Delete one to add another.`;
 
@@ -11,7 +11,7 @@ export function getSaveErrorMessage(error: unknown): string {
     return MAP_LIMIT_MESSAGE;
   }
   if (error instanceof StorageFullError) {
-    return getWriteErrorMessage(error);
+    return STORAGE_FULL_MESSAGE;
   }
   return 'Couldn’t save this map. Try again.';
 }

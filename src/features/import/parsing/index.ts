@@ -7,7 +7,6 @@ export type {
   ColumnPreview,
   ImportFailure,
   ImportFileResult,
-  ImportFormat,
   ImportedMap,
   ImportedMarker,
   SkipReason,

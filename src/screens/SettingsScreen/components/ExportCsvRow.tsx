@@ -8,6 +8,7 @@ import {useNotebookCounts} from '@/hooks/notebook';
 import {usePaidAction} from '@/hooks/usePaidAction';
 import {useShowToast} from '@/hooks/useShowToast';
 import {StorageFullError} from '@/models/errors';
+import {STORAGE_FULL_MESSAGE} from '@/models/writeErrorMessage';
 import {useServices} from '@/services/ServicesContext';
 
 import {useSettingsOverlay} from '../SettingsOverlayContext';
@@ -36,7 +37,7 @@ export function ExportCsvRow() {
     onError: error =>
       showToast(
         error instanceof StorageFullError
-          ? 'Your phone’s storage is full. Free up some space and try again.'
+          ? STORAGE_FULL_MESSAGE
           : 'Couldn’t export your markers. Try again.',
       ),
   });
