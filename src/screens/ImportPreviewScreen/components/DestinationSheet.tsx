@@ -3,6 +3,7 @@ import MapPlus from 'lucide-react-native/icons/map-plus';
 import {View} from 'react-native';
 
 import {ChoiceRow} from '@/components/ChoiceRow';
+import {IconTile} from '@/components/IconTile';
 import {MapTile} from '@/components/MapTile';
 import {Sheet} from '@/components/Sheet';
 import {type Destination, findSelectedMap} from '@/features/import/importPlan';
@@ -10,8 +11,6 @@ import type {ImportedMap} from '@/features/import/parsing';
 import type {DestinationMap} from '@/models/destinationMap';
 import {formatCount} from '@/models/formatting';
 import {MAX_MARKERS_PER_MAP} from '@/models/limits';
-
-import {GlyphTile} from './GlyphTile';
 
 /** Bounds the SVG nodes of a sheet that lists 100 full maps. */
 const MAX_DOTS_PER_TILE = 8;
@@ -40,7 +39,7 @@ export function DestinationSheet({
     <Sheet title="Add to" onDismiss={onClose}>
       <View role="radiogroup" aria-label="Map" className="gap-2">
         <ChoiceRow
-          illustration={<GlyphTile glyph={MapPlus} />}
+          illustration={<IconTile glyph={MapPlus} />}
           label={
             maps.length === 1 ? 'New map' : formatCount(maps.length, 'new map')
           }
@@ -50,7 +49,7 @@ export function DestinationSheet({
         />
         {canMatchNames && (
           <ChoiceRow
-            illustration={<GlyphTile glyph={MapIcon} />}
+            illustration={<IconTile glyph={MapIcon} />}
             label="Maps with the same names"
             caption="Any others become new maps"
             isSelected={destination.kind === 'matchingMaps'}

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -9,32 +8,29 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
+import {IconTile} from '@/components/IconTile';
 
 import type {PreviewGroup} from '../previewGroups';
 
 const APPEARANCES = {
   duplicates: {
     glyph: Copy,
-    color: 'textSecondary',
-    fillClass: 'bg-fill',
+    tone: 'textSecondary',
     caption: 'You already have these',
   },
   skipped: {
     glyph: MapPinOff,
-    color: 'warning',
-    fillClass: 'bg-warningSoft',
+    tone: 'warning',
     caption: 'Can’t be made into markers',
   },
   adjusted: {
     glyph: PencilLine,
-    color: 'accent',
-    fillClass: 'bg-accentSoft',
+    tone: 'accent',
     caption: 'Added with small changes',
   },
   added: {
     glyph: Check,
-    color: 'success',
-    fillClass: 'bg-successSoft',
+    tone: 'success',
     caption: 'Importing never replaces anything',
   },
 } as const;
@@ -46,7 +42,7 @@ interface GroupRowProps {
 }
 
 export function GroupRow({group, isExpanded, onToggle}: GroupRowProps) {
-  const {glyph, color, fillClass, caption} = APPEARANCES[group.name];
+  const {glyph, tone, caption} = APPEARANCES[group.name];
 
   return (
     <Pressable
@@ -56,13 +52,7 @@ export function GroupRow({group, isExpanded, onToggle}: GroupRowProps) {
       accessibilityHint={caption}
       onPress={() => onToggle()}
       className="min-h-16 flex-row items-center gap-3 border-t border-divider px-5 py-2.5 active:bg-fill">
-      <View
-        className={clsx(
-          'h-9 w-9 items-center justify-center rounded-lg',
-          fillClass,
-        )}>
-        <Icon glyph={glyph} size={18} color={color} />
-      </View>
+      <IconTile glyph={glyph} size={36} tone={tone} />
       <View className="flex-1">
         <AppText variant="bodyStrong">{group.title}</AppText>
         <AppText variant="caption" color="textTertiary">

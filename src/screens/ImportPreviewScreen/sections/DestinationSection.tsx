@@ -3,13 +3,13 @@ import MapPlus from 'lucide-react-native/icons/map-plus';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
+import {IconTile} from '@/components/IconTile';
 import {MapTile} from '@/components/MapTile';
 import {type Destination, findSelectedMap} from '@/features/import/importPlan';
 import type {ImportTarget} from '@/features/import/importTarget';
 import type {DestinationMap} from '@/models/destinationMap';
 import {formatCount} from '@/models/formatting';
 
-import {GlyphTile} from '../components/GlyphTile';
 import {formatNames} from '../previewMessages';
 
 const MAX_LISTED_NAMES = 3;
@@ -50,7 +50,7 @@ export function DestinationSection({
             size={40}
           />
         ) : (
-          <GlyphTile
+          <IconTile
             glyph={destination.kind === 'newMaps' ? MapPlus : MapIcon}
           />
         )}

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {Icon} from '@/components/Icon';
+import {IconDisc} from '@/components/IconDisc';
 import type {LabeledAction} from '@/components/LabeledAction';
 import {FLOATING_SHADOW} from '@/theme/shadows';
 
@@ -52,9 +52,7 @@ function HintCard({glyph, title, message, action}: HintCardProps) {
       style={FLOATING_SHADOW}
       className="mx-3 gap-3 rounded-xl border border-floatingBorder bg-surface p-4">
       <View className="flex-row items-center gap-3">
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-accentSoft">
-          <Icon glyph={glyph} size={24} color="accent" />
-        </View>
+        <IconDisc glyph={glyph} size={48} />
         <View className="flex-1">
           <AppText role="heading" variant="bodyStrong">
             {title}

@@ -5,7 +5,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Icon} from '@/components/Icon';
+import {IconTile} from '@/components/IconTile';
 
 const BENEFITS = [
   {
@@ -40,9 +40,7 @@ export function BenefitsSection({isCompact}: BenefitsSectionProps) {
             'flex-row items-center gap-3',
             isCompact ? 'py-1' : 'py-2.5',
           )}>
-          <View className="h-11 w-11 items-center justify-center rounded-xl bg-accentSoft">
-            <Icon glyph={glyph} color="accent" />
-          </View>
+          <IconTile glyph={glyph} size={44} className="rounded-xl" />
           <View className="flex-1">
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="footnote" color="textSecondary">

@@ -1,10 +1,9 @@
-import clsx from 'clsx';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Icon} from '@/components/Icon';
+import {IconDisc} from '@/components/IconDisc';
 import {useAnnouncement} from '@/components/useAnnouncement';
 
 interface RouteNoticeProps {
@@ -29,13 +28,7 @@ export function RouteNotice({
   return (
     <View className="gap-2">
       <View className="mb-2 flex-row items-start gap-3">
-        <View
-          className={clsx(
-            'rounded-full p-3',
-            isError ? 'bg-errorSoft' : 'bg-accentSoft',
-          )}>
-          <Icon glyph={glyph} size={24} color={isError ? 'error' : 'accent'} />
-        </View>
+        <IconDisc glyph={glyph} size={48} tone={isError ? 'error' : 'accent'} />
         <View className="flex-1">
           <AppText role="heading" variant="heading">
             {title}

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import type {DrivingRoute} from '@/api/routing';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {Icon} from '@/components/Icon';
+import {IconDisc} from '@/components/IconDisc';
 import {useAnnouncement} from '@/components/useAnnouncement';
 import {usePreferences} from '@/hooks/preferences';
 import {formatDistance, formatDuration} from '@/models/distance';
@@ -30,9 +30,7 @@ export function RouteSummary({route, onOpenInMapApp}: RouteSummaryProps) {
           </AppText>
           <AppText color="textSecondary">{distance} · Driving</AppText>
         </View>
-        <View className="rounded-full bg-accentSoft p-3">
-          <Icon glyph={Car} size={24} color="accent" />
-        </View>
+        <IconDisc glyph={Car} size={48} />
       </View>
       <Button
         variant="secondary"

@@ -7,6 +7,7 @@ import {AppText} from '@/components/AppText';
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {ButtonPair} from '@/components/ButtonPair';
+import {IconDisc} from '@/components/IconDisc';
 import {Sheet} from '@/components/Sheet';
 import {
   type BackupFile,
@@ -16,7 +17,6 @@ import {useRefreshBackups} from '@/hooks/backups';
 import {useShowToast} from '@/hooks/useShowToast';
 
 import {BackupDescription} from './BackupDescription';
-import {SheetIcon} from './SheetIcon';
 import {formatCounts, formatOmittedImages} from './messages';
 import {useBackupDependencies} from './useBackupDependencies';
 
@@ -52,7 +52,7 @@ export function BackupReadySheet({
   return (
     <Sheet
       title="Your backup is ready"
-      titleAccessory={<SheetIcon glyph={FileArchive} />}
+      titleAccessory={<IconDisc glyph={FileArchive} size={44} />}
       // Closing deletes the file, which "Save as" may still be copying.
       onDismiss={() => pendingTarget !== 'save' && onClose()}
       footer={

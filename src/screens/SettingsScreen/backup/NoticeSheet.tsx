@@ -6,11 +6,10 @@ import type {ReactNode} from 'react';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ButtonPair} from '@/components/ButtonPair';
+import {IconDisc} from '@/components/IconDisc';
 import type {LabeledAction} from '@/components/LabeledAction';
 import {Sheet} from '@/components/Sheet';
 import {useAnnouncement} from '@/components/useAnnouncement';
-
-import {SheetIcon} from './SheetIcon';
 
 const GLYPHS = {
   accent: CloudDownload,
@@ -45,7 +44,7 @@ export function NoticeSheet({
   return (
     <Sheet
       title={title}
-      titleAccessory={<SheetIcon glyph={GLYPHS[tone]} tone={tone} />}
+      titleAccessory={<IconDisc glyph={GLYPHS[tone]} size={44} tone={tone} />}
       onDismiss={onClose}
       footer={
         action ? (

@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
+import {IconDisc} from '@/components/IconDisc';
 import {formatCount} from '@/models/formatting';
 import type {Tag} from '@/models/tag';
 
@@ -23,9 +24,7 @@ export function TagRow({tag, onPress}: TagRowProps) {
       onPress={() => onPress()}
       className="px-5 active:bg-fill">
       <View className="min-h-14 flex-row items-center gap-3 border-b border-divider py-2">
-        <View className="h-9 w-9 items-center justify-center rounded-full bg-accentSoft">
-          <Icon glyph={TagIcon} size={18} color="accent" />
-        </View>
+        <IconDisc glyph={TagIcon} size={36} />
         <View className="flex-1">
           <AppText variant="bodyStrong">{tag.displayName}</AppText>
           <AppText variant="caption" color="textTertiary">
