@@ -3,38 +3,20 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {seedSession} from '../../../test/account';
 import {createErrorResponse} from '../../../test/fakeApi/responses';
 import {getMapCanvasState} from '../../../test/fakes/FakeMapCanvas';
-import type {FakeServices} from '../../../test/fakes/createFakeServices';
-import {fillField, pressButton, pressRadio} from '../../../test/interactions';
-import {openMapView, openMarkerDetail} from '../../../test/openScreens';
+import {pressButton} from '../../../test/interactions';
 import {renderScreen} from '../../../test/renderScreen';
-import {ROUTE_RESPONSE, createRoutingServices} from '../../../test/route';
+import {
+  ROUTE_RESPONSE,
+  createRoutingServices,
+  getLastRouteRequest,
+  openRoute,
+} from '../../../test/route';
 import {
   failDatabaseStatements,
   seedMapBook,
   seedMarker,
   seedPreferences,
 } from '../../../test/seed';
-
-async function openRoute(services = createRoutingServices()) {
-  await openMapView(
-    [
-      {title: 'Corner Roastery', latitude: 41.885, longitude: -87.64},
-      {title: 'Morning Bakery', latitude: 41.9, longitude: -87.63},
-      {title: 'Park kiosk', latitude: 41.87, longitude: -87.62},
-    ],
-    services,
-  );
-  if (services.configuration.hasMapsKey) {
-    await pressButton('List');
-  }
-  await pressButton('Corner Roastery');
-  await pressButton('Route');
-  return services;
-}
-
-function getLastRouteRequest({api}: FakeServices) {
-  return api.requests.findLast(({operation}) => operation === 'GET /route')!;
-}
 
 describe('route', () => {
   it('requests a driving route from the device’s location', async () => {
@@ -151,83 +133,6 @@ describe('failures', () => {
     await act(() => services.connectivity.setOnline(true));
 
     expect(await screen.findByText('18 min')).toBeOnTheScreen();
-  });
-});
-
-describe('origin', () => {
-  it.each(['denied', 'servicesDisabled', 'timeout'] as const)(
-    'starts from a chosen marker when the location result is %s',
-    async status => {
-      const services = createRoutingServices();
-      services.location.result = {status};
-      await openRoute(services);
-
-      await pressButton('Choose a marker');
-      await pressRadio('Morning Bakery');
-      await screen.findByText('18 min');
-
-      expect(getLastRouteRequest(services).query.from).toBe('41.9,-87.63');
-    },
-  );
-
-  it('removes the previous line while the route from a new origin loads', async () => {
-    const {api} = await openRoute();
-    await screen.findByText('18 min');
-    api.routes['GET /route'] = () => new Promise(() => {});
-
-    await pressButton('From: My location');
-    await pressRadio('Morning Bakery');
-    await screen.findByText('Finding a route…');
-
-    expect((await getMapCanvasState()).routeCoordinates).toBeUndefined();
-  });
-
-  it('locates again after the permission is granted in the system settings', async () => {
-    const services = createRoutingServices();
-    const foundResult = services.location.result;
-    services.location.result = {status: 'denied'};
-    await openRoute(services);
-    await screen.findByText('Choose a starting point');
-
-    services.location.permission = 'granted';
-    services.location.result = foundResult;
-    await act(() => services.appLifecycle.setState('active'));
-
-    expect(await screen.findByText('18 min')).toBeOnTheScreen();
-  });
-
-  it('does not prompt again on foreground while the permission is denied', async () => {
-    const services = createRoutingServices();
-    services.location.result = {status: 'denied'};
-    await openRoute(services);
-    await screen.findByText('Choose a starting point');
-
-    await act(() => services.appLifecycle.setState('active'));
-
-    expect(services.location.getCurrentLocation).toHaveBeenCalledTimes(1);
-  });
-
-  it('filters the other markers by search text', async () => {
-    await openRoute();
-    await pressButton('From: My location');
-
-    await fillField('Search markers', 'bak');
-
-    expect(
-      screen.getByRole('radio', {name: 'Morning Bakery'}),
-    ).toBeOnTheScreen();
-    expect(screen.queryByRole('radio', {name: 'Park kiosk'})).toBeNull();
-  });
-
-  it('asks for another marker when the map has only the destination', async () => {
-    await openMarkerDetail({}, createRoutingServices());
-    await pressButton('Route');
-
-    await pressButton('From: My location');
-
-    expect(
-      await screen.findByText('Add another marker to start from it.'),
-    ).toBeOnTheScreen();
   });
 });
 
