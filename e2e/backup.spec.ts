@@ -2,7 +2,11 @@ import type {Page} from '@playwright/test';
 import {strFromU8, unzipSync} from 'fflate';
 
 import {AppDriver} from './support/AppDriver';
-import {createUniqueEmail, signIn, subscribe} from './support/account';
+import {
+  createUniqueEmail,
+  purchaseSubscription,
+  signIn,
+} from './support/account';
 import {FIXTURE_BACKUP, importBackupFile} from './support/backup';
 import {getButton} from './support/locators';
 import {expect, test} from './support/test';
@@ -38,7 +42,7 @@ test('an imported backup survives a restart and exports the same files', async (
   );
 });
 
-test('signing in on a second phone brings the plan and the maps', async ({
+test('signing in on a second phone brings the entitlement and the maps', async ({
   app,
   page,
   browser,
@@ -46,7 +50,7 @@ test('signing in on a second phone brings the plan and the maps', async ({
   const email = createUniqueEmail();
   await app.open();
   await signIn(page, email);
-  await subscribe(page);
+  await purchaseSubscription(page);
   await importBackupFile(app, page, FIXTURE_BACKUP);
   await getButton(page, 'Back up now').click();
   await expect(

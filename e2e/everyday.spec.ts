@@ -18,7 +18,7 @@ test('Back returns from a marker to the search results', async ({
   await expect(getButton(page, RESULT_LABEL)).toBeVisible();
 });
 
-test('Undo restores a deleted marker with its photos', async ({app, page}) => {
+test('Undo restores a deleted marker with its images', async ({app, page}) => {
   await app.open({data: 'everyday'});
   await page.getByRole('searchbox').fill('corner roast');
   await getButton(page, RESULT_LABEL).click();
@@ -53,7 +53,7 @@ test('a long press selects a marker to move', async ({app, page}) => {
   ).toBeVisible();
 });
 
-test('a draft with a photo survives a restart during a capture', async ({
+test('a draft with an image survives a restart during a capture', async ({
   app,
   page,
 }) => {

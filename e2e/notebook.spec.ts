@@ -86,7 +86,7 @@ test('a new marker is complete after a restart', async ({app, page}) => {
   await expect(getButton(page, /^Remove photo/)).toHaveCount(2);
 });
 
-test('a photo is decodable after a restart', async ({app, page}) => {
+test('an image is decodable after a restart', async ({app, page}) => {
   await app.open({data: 'everyday'});
 
   await app.restart();
@@ -131,7 +131,7 @@ test('a marker tap brings its card into view', async ({app, page}) => {
   await expect(getButton(page, 'Lakefront bench')).toBeInViewport({ratio: 1});
 });
 
-test('a sideways swipe shows the next photo', async ({app, page}) => {
+test('a sideways swipe shows the next image', async ({app, page}) => {
   await app.open({data: 'everyday'});
   await openMarker(page);
   await getButton(page, 'Photo 1 of 4').click();
@@ -142,7 +142,7 @@ test('a sideways swipe shows the next photo', async ({app, page}) => {
   await expect(page.getByRole('heading', {name: '2 of 4'})).toBeVisible();
 });
 
-test('a downward swipe closes the photo viewer', async ({app, page}) => {
+test('a downward swipe closes the image viewer', async ({app, page}) => {
   await app.open({data: 'everyday'});
   await openMarker(page);
   await getButton(page, 'Photo 1 of 4').click();

@@ -1,5 +1,9 @@
 import {AppDriver} from './support/AppDriver';
-import {createUniqueEmail, signIn, subscribe} from './support/account';
+import {
+  createUniqueEmail,
+  purchaseSubscription,
+  signIn,
+} from './support/account';
 import {getButton} from './support/locators';
 import {expect, test} from './support/test';
 

@@ -29,8 +29,8 @@ export async function seedSession(
   return userId;
 }
 
-/** As `seedSession`, with a plan until 31 May 2026 on the server and on the phone. */
-export async function seedPaidSession(
+/** As `seedSession`, with an entitlement until 31 May 2026 on the server and on the phone. */
+export async function seedEntitledSession(
   services: FakeServices,
   email = TEST_EMAIL,
 ): Promise<string> {

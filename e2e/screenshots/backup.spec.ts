@@ -3,7 +3,11 @@ import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {randomUUID} from 'node:crypto';
 
 import {AppDriver} from '../support/AppDriver';
-import {createUniqueEmail, signIn, subscribe} from '../support/account';
+import {
+  createUniqueEmail,
+  purchaseSubscription,
+  signIn,
+} from '../support/account';
 import {
   FIXTURE_BACKUP,
   chooseBackupFile,
@@ -95,7 +99,7 @@ test('cloud backup', async ({app, page, browser, captureScreenshot}) => {
   const email = createUniqueEmail();
   await app.open({data: 'everyday'});
   await signIn(page, email);
-  await subscribe(page);
+  await purchaseSubscription(page);
   await scrollToBackupRows(page);
   await getButton(page, 'Restore').click();
   await expect(page.getByText('Signed in', {exact: true})).toBeHidden();

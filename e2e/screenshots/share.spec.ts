@@ -2,7 +2,7 @@ import {getButton} from '../support/locators';
 import {openListedMarker, openMap} from '../support/navigation';
 import {expect, test} from '../support/test';
 
-test('share a photo and a map', async ({app, page, captureScreenshot}) => {
+test('share an image and a map', async ({app, page, captureScreenshot}) => {
   await app.open({
     data: 'everyday',
     settings: {hasMapsKey: false, archiving: 'slow'},

@@ -36,7 +36,7 @@ export async function signIn(page: Page, email: string): Promise<void> {
 }
 
 /** From Settings, signed in, through the paywall and back. */
-export async function subscribe(page: Page): Promise<void> {
+export async function purchaseSubscription(page: Page): Promise<void> {
   await getButton(page, 'Upgrade').click();
   await getButton(page, 'Subscribe').click();
   await getButton(page, 'Continue').click();

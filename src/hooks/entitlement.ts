@@ -46,7 +46,7 @@ export function useEntitlement(): UseQueryResult<Entitlement | null> {
   });
 }
 
-export function useHasPlan(): boolean {
+export function useIsEntitled(): boolean {
   const {data: entitlement} = useEntitlement();
   return unlocksPaidFeatures(entitlement?.status ?? 'none');
 }

@@ -3,16 +3,16 @@ import {useSetAtom} from 'jotai';
 
 import {pendingPaidActionAtom} from '@/atoms/paidAction';
 
-import {useHasPlan} from './entitlement';
+import {useIsEntitled} from './entitlement';
 
-/** The returned function runs `action` at once with the plan, and otherwise after the paywall. */
+/** The returned function runs `action` at once with an entitlement, and otherwise after the paywall. */
 export function usePaidAction(): (action: () => void) => void {
   const navigation = useNavigation();
-  const hasPlan = useHasPlan();
+  const isEntitled = useIsEntitled();
   const setPendingAction = useSetAtom(pendingPaidActionAtom);
 
   return action => {
-    if (hasPlan) {
+    if (isEntitled) {
       action();
       return;
     }

@@ -23,7 +23,7 @@ it.each([
   },
 );
 
-it('gives no grace once the server has reported the plan as expired', () => {
+it('gives no grace once the server has reported the entitlement as expired', () => {
   const {status} = applyGracePeriod(
     {...ENTITLEMENT, status: 'expired'},
     new Date('2026-02-10T12:00:00Z'),

@@ -11,7 +11,7 @@ export interface Entitlement {
   lastCheckedAt: string;
 }
 
-/** Ages the server's last answer: an active plan passes into grace, and then expires. */
+/** An `active` status becomes `grace` at `expiresAt`, and `expired` after the grace period. */
 export function applyGracePeriod(
   entitlement: Entitlement,
   currentDate: Date,

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {parse} from 'csv-parse/sync';
 
-import {openSettings, seedPaidSession, seedSession} from '../account';
+import {openSettings, seedEntitledSession, seedSession} from '../account';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {pressButton} from '../interactions';
 import {seedMapBook, seedMarkers} from '../seed';
@@ -33,7 +33,7 @@ it('opens the paywall for a free user', async () => {
 
 it('shares a file with one row per marker for a paid user', async () => {
   const services = await createServicesWithThreeMarkers();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   await openSettings(services);
 
   await pressButton('Export CSV');

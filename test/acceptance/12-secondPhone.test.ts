@@ -4,17 +4,17 @@ import {
   enterEmailedCode,
   openSettings,
   requestCode,
-  seedPaidSession,
+  seedEntitledSession,
 } from '../account';
 import {installFakeBackups} from '../fakeApi/FakeBackups';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {pressButton} from '../interactions';
 import {seedMapBook, seedMarker} from '../seed';
 
-it('activates the plan and restores the maps after signing in on a second phone', async () => {
+it('activates the entitlement and restores the maps after signing in on a second phone', async () => {
   const firstServices = createFakeServices();
   installFakeBackups(firstServices.api);
-  await seedPaidSession(firstServices);
+  await seedEntitledSession(firstServices);
   await seedMarker(firstServices, (await seedMapBook(firstServices)).id, {
     imageCount: 2,
   });

@@ -50,7 +50,7 @@ export function installFakeBackups({auth, entitlements, routes}: FakeApi) {
 
   Object.assign(routes, {
     'POST /backups': auth.requireSession((request, userId) => {
-      if (!entitlements.hasPlan(userId)) {
+      if (!entitlements.isEntitled(userId)) {
         return createErrorResponse(403, 'entitlement_required');
       }
       const {images, ...manifest} = parseBody<'BackupManifest'>(request);

@@ -41,7 +41,7 @@ export function createFakeEntitlements({requireSession}: FakeAuth) {
     routes,
     entitlementsByUserId,
     userIdsByPurchaseToken,
-    hasPlan: (userId: string) =>
+    isEntitled: (userId: string) =>
       entitlementsByUserId.get(userId)?.status === 'active',
   };
 }

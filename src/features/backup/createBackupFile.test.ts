@@ -6,7 +6,7 @@ import {createMarker} from '@/features/notebook/markers';
 import {replaceNotebook} from '@/features/notebook/replaceNotebook';
 import {InsufficientSpaceError} from '@/models/errors';
 
-import {seedPaidSession} from '../../../test/account';
+import {seedEntitledSession} from '../../../test/account';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {buildMapBookFields, buildMarkerFields} from '../../../test/fields';
 import {
@@ -34,7 +34,7 @@ it('writes the files of the version 1 fixture byte for byte', async () => {
 
 it('writes the same data.json whatever the account, the entitlement and the time', async () => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   const device = await openFixtureDevice(services);
   services.clock.advanceTime(60_000);
 

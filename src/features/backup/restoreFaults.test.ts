@@ -1,6 +1,6 @@
 import {fetchBackups} from '@/api/backups';
 
-import {seedPaidSession, seedSession} from '../../../test/account';
+import {seedEntitledSession, seedSession} from '../../../test/account';
 import {installFakeBackups} from '../../../test/fakeApi/FakeBackups';
 import {
   type FakeServices,
@@ -92,7 +92,7 @@ it.each([
     const sourceDevice = await openFixtureDevice();
     const {api} = sourceDevice.services;
     installFakeBackups(api);
-    await seedPaidSession(sourceDevice.services);
+    await seedEntitledSession(sourceDevice.services);
     await createCloudBackup(sourceDevice, createControls());
     const newState = await readStateAtLaunch(sourceDevice.services);
     let faultIndex = 0;

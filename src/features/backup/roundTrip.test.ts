@@ -10,7 +10,7 @@ import {mapBookFormSchema} from '@/models/mapBookForm';
 import {markerFormSchema} from '@/models/markerForm';
 import {MARKER_ICON_IDS} from '@/models/markerIcons';
 
-import {seedPaidSession, seedSession} from '../../../test/account';
+import {seedEntitledSession, seedSession} from '../../../test/account';
 import {installFakeBackups} from '../../../test/fakeApi/FakeBackups';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
@@ -140,7 +140,7 @@ it('restores any valid notebook from the cloud', () =>
         createFakeServices({api: source.services.api}),
       );
       installFakeBackups(source.services.api);
-      await seedPaidSession(source.services);
+      await seedEntitledSession(source.services);
       await seedSession(target.services);
       await fillNotebook(source, mapBooks);
 

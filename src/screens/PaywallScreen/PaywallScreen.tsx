@@ -7,7 +7,7 @@ import {pendingPaidActionAtom} from '@/atoms/paidAction';
 import {LightStatusBar} from '@/components/LightStatusBar';
 import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
-import {useHasPlan} from '@/hooks/entitlement';
+import {useIsEntitled} from '@/hooks/entitlement';
 import type {RouteProps} from '@/routes/routes';
 
 import {BenefitsSection} from './sections/BenefitsSection';
@@ -21,7 +21,7 @@ const MIN_HEIGHT_FOR_FULL_LAYOUT = 740;
 export function PaywallScreen({navigation}: RouteProps<'Paywall'>) {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_LAYOUT;
-  const hasPlan = useHasPlan();
+  const isEntitled = useIsEntitled();
   const [pendingAction, setPendingAction] = useAtom(pendingPaidActionAtom);
 
   useEffect(() => () => setPendingAction(null), [setPendingAction]);
@@ -41,7 +41,7 @@ export function PaywallScreen({navigation}: RouteProps<'Paywall'>) {
           style={{paddingBottom: insets.bottom}}
           className="grow justify-between gap-4 rounded-t-sheet bg-background px-5 pt-4">
           <BenefitsSection isCompact={isCompact} />
-          {hasPlan ? (
+          {isEntitled ? (
             <SubscribedSection onContinue={resumePendingAction} />
           ) : (
             <PurchaseSection />

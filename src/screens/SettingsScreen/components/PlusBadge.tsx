@@ -1,7 +1,7 @@
 import {Badge} from '@/components/Badge';
-import {useHasPlan} from '@/hooks/entitlement';
+import {useIsEntitled} from '@/hooks/entitlement';
 
 /** Marks a row that leads to the paywall. */
 export function PlusBadge() {
-  return useHasPlan() ? null : <Badge label="Plus" isAccented />;
+  return useIsEntitled() ? null : <Badge label="Plus" isAccented />;
 }

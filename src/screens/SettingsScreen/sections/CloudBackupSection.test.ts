@@ -7,7 +7,7 @@ import {
   openSettings,
   openSettingsSignedIn,
   requestCode,
-  seedPaidSession,
+  seedEntitledSession,
 } from '../../../../test/account';
 import {
   disconnectRoute,
@@ -27,10 +27,10 @@ import {seedMapBook, seedMarker} from '../../../../test/seed';
 
 const IMAGE_UPLOAD_ROUTE = 'PUT /backups/*/images/*';
 
-async function openPaidSettings() {
+async function openEntitledSettings() {
   const services = createFakeServices();
   installFakeBackups(services.api);
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   await seedMarker(services, (await seedMapBook(services)).id, {imageCount: 6});
   return openSettings(services);
 }
@@ -39,7 +39,7 @@ async function openPaidSettings() {
 async function createServicesWithBackup() {
   const source = await openFixtureDevice();
   installFakeBackups(source.services.api);
-  await seedPaidSession(source.services);
+  await seedEntitledSession(source.services);
   await createCloudBackup(source, createControls());
   source.services.api.requests.length = 0;
   return createFakeServices({api: source.services.api});
@@ -51,7 +51,7 @@ function listBackupWrites({api}: FakeServices) {
   );
 }
 
-it('opens the paywall without the plan', async () => {
+it('opens the paywall without an entitlement', async () => {
   await openSettings();
 
   await pressButton('Back up now');
@@ -68,7 +68,7 @@ it('opens sign-in for Restore when signed out', async () => {
 });
 
 it('shows when the last backup was made', async () => {
-  await openPaidSettings();
+  await openEntitledSettings();
   await screen.findByText('No cloud backup yet');
 
   await pressButton('Back up now');
@@ -77,7 +77,7 @@ it('shows when the last backup was made', async () => {
 });
 
 it('names the image at which the upload stopped, and finishes on Retry', async () => {
-  const {services} = await openPaidSettings();
+  const {services} = await openEntitledSettings();
   const reconnect = disconnectRoute(services.api, IMAGE_UPLOAD_ROUTE, 2);
   await pressButton('Back up now');
   await screen.findByText('Backup stopped at photo 3 of 6');
@@ -91,7 +91,7 @@ it('names the image at which the upload stopped, and finishes on Retry', async (
 });
 
 it('offers Retry after a restart', async () => {
-  const {services, restartApp} = await openPaidSettings();
+  const {services, restartApp} = await openEntitledSettings();
   const reconnect = disconnectRoute(services.api, IMAGE_UPLOAD_ROUTE, 2);
   await pressButton('Back up now');
   await screen.findByText(/^Backup stopped/);
@@ -107,7 +107,7 @@ it('offers Retry after a restart', async () => {
 });
 
 it('closes the progress dialog on Cancel', async () => {
-  const {services} = await openPaidSettings();
+  const {services} = await openEntitledSettings();
   services.api.routes[IMAGE_UPLOAD_ROUTE] = () => new Promise(() => undefined);
   await pressButton('Back up now');
   await screen.findByText('Photo 1 of 6');
@@ -119,7 +119,7 @@ it('closes the progress dialog on Cancel', async () => {
 });
 
 it('asks the user to keep the app open during an upload', async () => {
-  const {services} = await openPaidSettings();
+  const {services} = await openEntitledSettings();
   services.api.routes[IMAGE_UPLOAD_ROUTE] = () => new Promise(() => undefined);
 
   await pressButton('Back up now');
@@ -129,7 +129,7 @@ it('asks the user to keep the app open during an upload', async () => {
 });
 
 it('opens sign-in when an upload gets a 401', async () => {
-  const {services} = await openPaidSettings();
+  const {services} = await openEntitledSettings();
   services.api.routes[IMAGE_UPLOAD_ROUTE] = () =>
     createErrorResponse(401, 'unauthorized');
 
@@ -140,7 +140,7 @@ it('opens sign-in when an upload gets a 401', async () => {
 
 it('asks before a backup that is much smaller than the latest', async () => {
   const services = await createServicesWithBackup();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   await seedMapBook(services);
   await openSettings(services);
 
@@ -152,7 +152,7 @@ it('asks before a backup that is much smaller than the latest', async () => {
   expect(await screen.findByText('2 backups in the cloud')).toBeOnTheScreen();
 });
 
-it('restores after the plan has ended', async () => {
+it('restores after the entitlement has expired', async () => {
   const services = await createServicesWithBackup();
   services.api.entitlements.entitlementsByUserId.clear();
   await openSettingsSignedIn(services);

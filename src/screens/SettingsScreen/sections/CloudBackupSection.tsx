@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import {Banner} from '@/components/Banner';
 import {useBackupRecord} from '@/hooks/backups';
-import {useHasPlan} from '@/hooks/entitlement';
+import {useIsEntitled} from '@/hooks/entitlement';
 import {useNotebookCounts} from '@/hooks/notebook';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {usePaidAction} from '@/hooks/usePaidAction';
@@ -21,13 +21,13 @@ import {SettingsGroup} from '../components/SettingsGroup';
 export function CloudBackupSection() {
   const {showOverlay, closeOverlay} = useSettingsOverlay();
   const isOnline = useIsOnline();
-  const hasPlan = useHasPlan();
+  const isEntitled = useIsEntitled();
   const runPaidAction = usePaidAction();
   const {backupCaption, restoreCaption} = useCloudCaptions();
   const {data: lastAttempt} = useBackupRecord('cloud');
   const {data: counts} = useNotebookCounts();
-  // Without the plan, the row leads to the paywall even on an empty phone.
-  const hasNothingToBackUp = hasPlan && counts?.mapCount === 0;
+  // Without an entitlement, the row opens the paywall even if the notebook is empty.
+  const hasNothingToBackUp = isEntitled && counts?.mapCount === 0;
   const canBackUp = isOnline && !hasNothingToBackUp;
 
   useRestoreOffer(backup =>

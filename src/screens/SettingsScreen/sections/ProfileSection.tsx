@@ -6,22 +6,22 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
-import {useHasPlan} from '@/hooks/entitlement';
+import {useIsEntitled} from '@/hooks/entitlement';
 import {useSession} from '@/hooks/session';
 
 export function ProfileSection() {
   const navigation = useNavigation();
   const {data: session} = useSession();
-  const hasPlan = useHasPlan();
+  const isEntitled = useIsEntitled();
   const isSignedIn = session?.status === 'signedIn';
-  const planName = hasPlan ? 'Pinfolio Plus' : 'Free plan';
+  const entitlementLabel = isEntitled ? 'Pinfolio Plus' : 'Free plan';
 
   return (
     <View className="mx-5 mb-5 mt-2 min-h-24 justify-center gap-4 rounded-xl bg-accentSoft p-4">
       <View className="flex-row items-center gap-3">
         <View className="h-12 w-12 items-center justify-center rounded-full bg-surface">
           <Icon
-            glyph={hasPlan ? Sparkles : UserRound}
+            glyph={isEntitled ? Sparkles : UserRound}
             size={24}
             color="accent"
           />
@@ -36,7 +36,7 @@ export function ProfileSection() {
           <AppText variant="footnote" color="textSecondary">
             {session?.status === 'expired'
               ? 'Your session has ended'
-              : planName}
+              : entitlementLabel}
           </AppText>
         </View>
       </View>
@@ -47,7 +47,7 @@ export function ProfileSection() {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-      {isSignedIn && !hasPlan && (
+      {isSignedIn && !isEntitled && (
         <Button
           size="compact"
           label="Upgrade"

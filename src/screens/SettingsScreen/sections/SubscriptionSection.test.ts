@@ -2,7 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
   openSettings,
-  seedPaidSession,
+  seedEntitledSession,
   seedSession,
 } from '../../../../test/account';
 import {ACTIVE_ENTITLEMENT} from '../../../../test/fakeApi/FakeEntitlements';
@@ -10,7 +10,7 @@ import {createErrorResponse} from '../../../../test/fakeApi/responses';
 import {createFakeServices} from '../../../../test/fakes/createFakeServices';
 import {pressButton} from '../../../../test/interactions';
 
-it('learns of a plan from another phone at launch', async () => {
+it('syncs an entitlement from another phone at launch', async () => {
   const services = createFakeServices();
   const userId = await seedSession(services);
   services.api.entitlements.entitlementsByUserId.set(
@@ -23,9 +23,9 @@ it('learns of a plan from another phone at launch', async () => {
   expect(await screen.findByText('Active until 31 May')).toBeOnTheScreen();
 });
 
-it('learns of an ended plan on foreground', async () => {
+it('syncs an expired entitlement on foreground', async () => {
   const services = createFakeServices();
-  const userId = await seedPaidSession(services);
+  const userId = await seedEntitledSession(services);
   await openSettings(services);
   services.api.entitlements.entitlementsByUserId.set(userId, {
     ...ACTIVE_ENTITLEMENT,
@@ -44,7 +44,7 @@ it.each([
   ['2026-06-08T12:00:00Z', 'Your plan has ended. Your maps are safe.'],
 ])('offline at %s, shows "%s"', async (currentTime, expected) => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   services.connectivity.setOnline(false);
   services.clock.setCurrentDate(new Date(currentTime));
 
@@ -55,7 +55,7 @@ it.each([
 
 it('keeps the last status after a server error', async () => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   const failingRoute = jest.fn(() =>
     createErrorResponse(503, 'service_unavailable'),
   );
@@ -67,9 +67,9 @@ it('keeps the last status after a server error', async () => {
   expect(await screen.findByText('Active until 31 May')).toBeOnTheScreen();
 });
 
-it('clears the plan on sign-out', async () => {
+it('clears the entitlement on sign-out', async () => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   await openSettings(services);
 
   await pressButton('Sign out');
@@ -80,7 +80,7 @@ it('clears the plan on sign-out', async () => {
 
 it('reports an ended session after a 401 at launch', async () => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   services.api.auth.userIdsByToken.clear();
 
   await openSettings(services);
@@ -90,7 +90,7 @@ it('reports an ended session after a 401 at launch', async () => {
 
 it('asks for a sign-in when the session has expired during the grace period', async () => {
   const services = createFakeServices();
-  await seedPaidSession(services);
+  await seedEntitledSession(services);
   services.api.auth.userIdsByToken.clear();
   services.clock.setCurrentDate(new Date('2026-06-03T12:00:00Z'));
 

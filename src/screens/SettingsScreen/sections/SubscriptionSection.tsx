@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {P, match} from 'ts-pattern';
 
-import {useEntitlement, useHasPlan} from '@/hooks/entitlement';
+import {useEntitlement, useIsEntitled} from '@/hooks/entitlement';
 import {useSession} from '@/hooks/session';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 import {getGraceEndDate} from '@/models/entitlement';
@@ -17,7 +17,7 @@ import {SettingsRow} from '../components/SettingsRow';
 export function SubscriptionSection() {
   const navigation = useNavigation();
   const {data: entitlement} = useEntitlement();
-  const hasPlan = useHasPlan();
+  const isEntitled = useIsEntitled();
   const currentDate = useCurrentDate();
   const {data: session} = useSession();
   const requiredAction = session?.status === 'expired' ? 'Sign in' : 'Connect';
@@ -38,7 +38,7 @@ export function SubscriptionSection() {
   return (
     <SettingsGroup label="Subscription">
       <SettingsRow glyph={CreditCard} title="Status" caption={statusText} />
-      {!hasPlan && (
+      {!isEntitled && (
         <SettingsButton
           glyph={Sparkles}
           title="Upgrade to Pinfolio Plus"
