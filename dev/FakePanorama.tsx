@@ -2,10 +2,10 @@ import {Image, StyleSheet, Text, View} from 'react-native';
 
 import type {PanoramaProps} from '@/services/Panorama';
 
-import {SAMPLE_PHOTOS} from './sampleData/photos';
+import {SAMPLE_IMAGES} from './sampleData/images';
 
 // Metro resolves an asset to a number, and webpack to a URL.
-const {cafeFront} = SAMPLE_PHOTOS;
+const {cafeFront} = SAMPLE_IMAGES;
 const IMAGE_SOURCE =
   typeof cafeFront === 'string' ? {uri: cafeFront} : cafeFront;
 

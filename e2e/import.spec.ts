@@ -18,7 +18,7 @@ const TRAM_KMZ = {
       'Porto',
       buildPlacemark('Tram stop', {imagePaths: ['tram.jpg']}),
     ),
-    'tram.jpg': readFileSync('dev/sampleData/photos/small/tram.jpg'),
+    'tram.jpg': readFileSync('dev/sampleData/images/small/tram.jpg'),
   }),
 };
 

@@ -1,7 +1,7 @@
 import type {ImageResizerService} from '@/services/ImageResizerService';
 
+import type {SampleImage} from '../sampleData/images';
 import {loadSampleData} from '../sampleData/loadSampleData';
-import type {SamplePhoto} from '../sampleData/photos';
 import type {DataSet} from './previewControls';
 import {DEFAULT_SETTINGS} from './previewSettings';
 import {createBrowserServices} from './services/createBrowserServices';
@@ -23,8 +23,8 @@ async function eraseDatabase(): Promise<void> {
   await connection.close();
 }
 
-async function copyPhotoToTemporaryFile(photo: SamplePhoto): Promise<string> {
-  const response = await fetch(String(photo));
+async function copyImageToTemporaryFile(image: SampleImage): Promise<string> {
+  const response = await fetch(String(image));
   return writeTemporaryFile(await response.blob());
 }
 
@@ -34,7 +34,7 @@ async function readImage(path: string) {
   return {file, width, height};
 }
 
-/** The sample photos are small JPEGs already, and a copy is much faster than an encode. */
+/** The sample images are small JPEGs already, and a copy is much faster than an encode. */
 function createCopyingResizer(): ImageResizerService {
   const imagesByPath = new Map<string, ReturnType<typeof readImage>>();
   return {
@@ -62,7 +62,7 @@ export async function replaceData(dataSet: DataSet): Promise<void> {
     await loadSampleData(
       {...services, imageResizer: createCopyingResizer()},
       dataSet,
-      copyPhotoToTemporaryFile,
+      copyImageToTemporaryFile,
     );
   }
 }

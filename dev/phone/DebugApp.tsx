@@ -4,7 +4,7 @@ import {ActivityIndicator, DevSettings, StyleSheet} from 'react-native';
 import {App} from '@/App';
 
 import {type SampleSet, loadSampleData} from '../sampleData/loadSampleData';
-import {copyPhotoToTemporaryFile} from './copyPhotoToTemporaryFile';
+import {copyImageToTemporaryFile} from './copyImageToTemporaryFile';
 import {createDebugServices} from './createDebugServices';
 
 const services = createDebugServices();
@@ -27,7 +27,7 @@ export function DebugApp() {
   // An effect runs after App has unmounted, which loadSampleData requires.
   useEffect(() => {
     if (pendingSampleSet !== null) {
-      loadSampleData(services, pendingSampleSet, copyPhotoToTemporaryFile)
+      loadSampleData(services, pendingSampleSet, copyImageToTemporaryFile)
         .catch(console.error)
         .finally(() => setPendingSampleSet(null));
     }

@@ -12,10 +12,10 @@ import {EVERYDAY_MAP_BOOKS} from './everyday';
 import {createExtremeMapBooks} from './extremes/createExtremeMapBooks';
 import {parseMapBookFields, parseMarkerFields} from './formFields';
 import {
-  type PhotoCopier,
-  type PhotoImporter,
-  createPhotoImporter,
-} from './photoImporter';
+  type ImageCopier,
+  type ImageImporter,
+  createImageImporter,
+} from './imageImporter';
 import type {SampleMapBook} from './types';
 
 export type SampleSet = 'everyday' | 'extremes';
@@ -31,37 +31,37 @@ const MARKER_INTERVAL_MS = 29 * HOUR_MS;
 export async function loadSampleData(
   services: NotebookServices,
   sampleSet: SampleSet,
-  copyPhotoToTemporaryFile: PhotoCopier,
+  copyImageToTemporaryFile: ImageCopier,
 ): Promise<void> {
   const samples =
     sampleSet === 'everyday' ? EVERYDAY_MAP_BOOKS : createExtremeMapBooks();
   const nowMs = services.clock.getCurrentDate().getTime();
   const notebook = await openNotebook(services);
-  const photoImporter = createPhotoImporter(
+  const imageImporter = createImageImporter(
     services.files,
     notebook.imageStore.createDraft(),
-    copyPhotoToTemporaryFile,
+    copyImageToTemporaryFile,
   );
   try {
     const existingMapBooks = await listMapBooks(notebook.database);
     const remainingCapacity = MAX_MAP_BOOKS - existingMapBooks.length;
     for (const sample of samples.slice(0, remainingCapacity)) {
-      await insertSampleMapBook(notebook, photoImporter, sample, nowMs);
+      await insertSampleMapBook(notebook, imageImporter, sample, nowMs);
     }
   } finally {
-    await photoImporter.release().finally(() => notebook.close());
+    await imageImporter.release().finally(() => notebook.close());
   }
 }
 
 async function insertSampleMapBook(
   notebook: Notebook,
-  photoImporter: PhotoImporter,
+  imageImporter: ImageImporter,
   sample: SampleMapBook,
   nowMs: number,
 ): Promise<void> {
   const oldestFirstMarkers: MarkerFields[] = [];
   for (const marker of sample.markers) {
-    const images = await photoImporter.importPhotos(marker.photoNames ?? []);
+    const images = await imageImporter.importImages(marker.imageNames ?? []);
     oldestFirstMarkers.unshift(parseMarkerFields(marker, images));
   }
 

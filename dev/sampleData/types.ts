@@ -1,7 +1,7 @@
 import type {MarkerIconId} from '@/models/markerIcons';
 import type {PALETTE} from '@/models/palette';
 
-import type {SamplePhotoName} from './photos';
+import type {SampleImageName} from './images';
 
 export type ColorLabel = (typeof PALETTE)[number]['label'];
 
@@ -11,7 +11,7 @@ export interface SampleMarker {
   icon: [iconId: MarkerIconId, color: ColorLabel];
   note?: string;
   tags?: string[];
-  photoNames?: SamplePhotoName[];
+  imageNames?: SampleImageName[];
   phone?: string;
   website?: string;
 }

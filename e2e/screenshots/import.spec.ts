@@ -9,7 +9,7 @@ import {
 import {getButton} from '../support/locators';
 import {expect, test} from '../support/test';
 
-const IMAGE = readFileSync('dev/sampleData/photos/small/tram.jpg');
+const IMAGE = readFileSync('dev/sampleData/images/small/tram.jpg');
 const EXTRA_PLACEMARKS = [
   buildPlacemark('Livraria Lello', {
     coordinates: '-8.6148,41.1469',

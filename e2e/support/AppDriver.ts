@@ -9,7 +9,7 @@ import {waitUntilIdle} from './waitUntilIdle';
 
 const SAMPLE_IMAGE_PATTERN = path.resolve(
   __dirname,
-  '../../dev/sampleData/photos/*.jpg',
+  '../../dev/sampleData/images/*.jpg',
 );
 const LAUNCH_TIMEOUT_MS = 100_000;
 export const LONG_PRESS_DURATION_MS = 700;

@@ -12,7 +12,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Orange'],
       note: 'Best flat white so far. They roast on Tuesdays, so buy beans on Wednesday. The window seat is usually free before 9.',
       tags: ['espresso', 'quiet', 'wifi', 'breakfast'],
-      photoNames: ['cafeFront', 'latte', 'windowSeat', 'pourOver'],
+      imageNames: ['cafeFront', 'latte', 'windowSeat', 'pourOver'],
       phone: '+1 312-555-0142',
       website: 'https://roastery.example.org',
     },
@@ -22,7 +22,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['bakery', 'Amber'],
       note: 'Croissants come out at 7:30 and are gone by 10.',
       tags: ['breakfast', 'pastries'],
-      photoNames: ['pastries'],
+      imageNames: ['pastries'],
       phone: '+1 312-555-0117',
     },
     {
@@ -31,7 +31,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Green'],
       note: 'More plants than chairs. Sockets under the bench.',
       tags: ['quiet', 'wifi', 'filter'],
-      photoNames: ['windowSeat', 'pourOver'],
+      imageNames: ['windowSeat', 'pourOver'],
       website: 'https://fern.example.org',
     },
     {
@@ -40,7 +40,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['heart', 'Red'],
       note: 'Ask for the cortado. Two more stamps until a free one.',
       tags: ['espresso'],
-      photoNames: ['latte', 'espresso'],
+      imageNames: ['latte', 'espresso'],
       phone: '+1 312-555-0123',
     },
     {
@@ -49,7 +49,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['books', 'Indigo'],
       note: 'Coffee at the back, past Poetry. Take the red armchair.',
       tags: ['quiet', 'wifi'],
-      photoNames: ['bookshop'],
+      imageNames: ['bookshop'],
       website: 'https://margin.example.org',
     },
     {
@@ -58,7 +58,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['viewpoint', 'Pink'],
       note: 'Use the side lift. Sun until about 6 in summer.',
       tags: ['terrace', 'views'],
-      photoNames: ['terrace', 'skyline'],
+      imageNames: ['terrace', 'skyline'],
       phone: '+1 312-555-0165',
       website: 'https://ninthfloor.example.org',
     },
@@ -68,7 +68,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Teal'],
       note: 'Six seats, no hurry. The Ethiopian tastes of blueberries.',
       tags: ['filter', 'quiet'],
-      photoNames: ['pourOver'],
+      imageNames: ['pourOver'],
     },
     {
       title: 'Red Lever Espresso',
@@ -76,7 +76,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Brown'],
       note: 'Standing room only. Three minutes from the platform.',
       tags: ['espresso', 'takeaway'],
-      photoNames: ['espresso'],
+      imageNames: ['espresso'],
     },
     {
       title: 'Spoke & Saucer',
@@ -84,7 +84,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['cycling', 'Blue'],
       note: 'Cold brew halfway up the trail. They lend a pump.',
       tags: ['terrace', 'takeaway'],
-      photoNames: ['lakefront'],
+      imageNames: ['lakefront'],
     },
     {
       title: 'Skyline Cart',
@@ -92,7 +92,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['star', 'Purple'],
       note: 'Average coffee, unbeatable view. Go at dusk.',
       tags: ['views', 'takeaway'],
-      photoNames: ['skyline'],
+      imageNames: ['skyline'],
     },
     {
       title: 'Lakefront bench',
@@ -105,7 +105,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Orange'],
       note: 'Pavement tables get the morning sun.',
       tags: ['terrace', 'breakfast'],
-      photoNames: ['cafeFront'],
+      imageNames: ['cafeFront'],
       phone: '+1 312-555-0131',
     },
     {
@@ -114,7 +114,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['bakery', 'Pink'],
       note: 'Café de olla and a warm concha. Cash only.',
       tags: ['pastries', 'breakfast'],
-      photoNames: ['pastries'],
+      imageNames: ['pastries'],
     },
     {
       title: 'Second Draft',
@@ -138,7 +138,7 @@ export const CHICAGO_COFFEE: SampleMapBook = {
       icon: ['coffee', 'Brown'],
       note: 'Down four steps. A fire in winter.',
       tags: ['espresso', 'quiet'],
-      photoNames: ['latte'],
+      imageNames: ['latte'],
     },
     {
       title: 'Affogato Window',

@@ -12,7 +12,7 @@ export const CLIENT_OFFICES: SampleMapBook = {
       icon: ['work', 'Blue'],
       note: 'Fourth floor. Reviews are on the roof when it is dry.',
       tags: ['weekly', 'wifi'],
-      photoNames: ['terrace'],
+      imageNames: ['terrace'],
       phone: '+1 312-555-0171',
       website: 'https://tallgrass.example.org',
     },
@@ -31,7 +31,7 @@ export const CLIENT_OFFICES: SampleMapBook = {
       icon: ['books', 'Indigo'],
       note: 'Ring twice. Proofs go in the tray on the left.',
       tags: ['monthly'],
-      photoNames: ['bookshop'],
+      imageNames: ['bookshop'],
       phone: '+1 312-555-0190',
     },
     {

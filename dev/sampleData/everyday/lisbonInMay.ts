@@ -12,7 +12,7 @@ export const LISBON_IN_MAY: SampleMapBook = {
       icon: ['train', 'Amber'],
       note: 'Be in the queue by 8 and sit on the right.',
       tags: ['morning'],
-      photoNames: ['tram'],
+      imageNames: ['tram'],
     },
     {
       title: 'Portas do Sol',
@@ -20,7 +20,7 @@ export const LISBON_IN_MAY: SampleMapBook = {
       icon: ['viewpoint', 'Pink'],
       note: 'Sunrise over Alfama, then walk down to the river.',
       tags: ['views', 'morning'],
-      photoNames: ['rooftops'],
+      imageNames: ['rooftops'],
     },
     {
       title: 'Casa das Andorinhas',
@@ -28,7 +28,7 @@ export const LISBON_IN_MAY: SampleMapBook = {
       icon: ['hotel', 'Indigo'],
       note: 'Check in from 3. We asked for the top floor.',
       tags: ['booked'],
-      photoNames: ['windowSeat'],
+      imageNames: ['windowSeat'],
       website: 'https://andorinhas.example.org',
     },
     {
@@ -37,7 +37,7 @@ export const LISBON_IN_MAY: SampleMapBook = {
       icon: ['bakery', 'Orange'],
       note: 'Two custard tarts each, with cinnamon.',
       tags: ['breakfast', 'pastries'],
-      photoNames: ['pastries'],
+      imageNames: ['pastries'],
     },
     {
       title: 'Tasca da Maré Alta',
@@ -45,7 +45,7 @@ export const LISBON_IN_MAY: SampleMapBook = {
       icon: ['seafood', 'Teal'],
       note: 'Thursday at 8. Clams first, then sardines.',
       tags: ['dinner', 'booked'],
-      photoNames: ['dinner'],
+      imageNames: ['dinner'],
       website: 'https://marealta.example.org',
     },
     {

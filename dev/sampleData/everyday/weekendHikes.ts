@@ -12,7 +12,7 @@ export const WEEKEND_HIKES: SampleMapBook = {
       icon: ['mountain', 'Blue'],
       note: 'Like a mirror before 9. Snow on the path until July.',
       tags: ['lake', 'views'],
-      photoNames: ['mountainLake'],
+      imageNames: ['mountainLake'],
     },
     {
       title: 'Twin Falls trail',
@@ -20,7 +20,7 @@ export const WEEKEND_HIKES: SampleMapBook = {
       icon: ['hiking', 'Green'],
       note: 'Ferns all the way, and even better after rain.',
       tags: ['easy', 'forest'],
-      photoNames: ['forestTrail'],
+      imageNames: ['forestTrail'],
     },
     {
       title: 'Rattlesnake Ledge',
@@ -42,7 +42,7 @@ export const WEEKEND_HIKES: SampleMapBook = {
       icon: ['camping', 'Olive'],
       note: 'No signal. Bring water and firewood.',
       tags: ['forest', 'quiet'],
-      photoNames: ['forestTrail'],
+      imageNames: ['forestTrail'],
     },
     {
       title: 'Mason Lake',

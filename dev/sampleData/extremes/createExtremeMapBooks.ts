@@ -11,7 +11,7 @@ import {
 import {MARKER_ICON_IDS} from '@/models/markerIcons';
 import {PALETTE} from '@/models/palette';
 
-import type {SamplePhotoName} from '../photos';
+import type {SampleImageName} from '../images';
 import type {SampleMapBook, SampleMarker} from '../types';
 import {
   ANTIMERIDIAN_MAP_NAME,
@@ -32,7 +32,7 @@ const EXTREME_TITLES = [
   RIGHT_TO_LEFT_MARKER_TITLE,
   UNBROKEN_MARKER_TITLE,
 ];
-const SMALL_PHOTO_NAMES: SamplePhotoName[] = [
+const SMALL_IMAGE_NAMES: SampleImageName[] = [
   'latteSmall',
   'skylineSmall',
   'pastriesSmall',
@@ -101,8 +101,8 @@ function createLargestMarker(): SampleMarker {
       ),
     ),
     // Only the cover is full size, which keeps the import of the others fast.
-    photoNames: Array.from({length: MAX_IMAGES_PER_MARKER}, (_, index) =>
-      index === 0 ? 'terrace' : getCyclicItem(SMALL_PHOTO_NAMES, index),
+    imageNames: Array.from({length: MAX_IMAGES_PER_MARKER}, (_, index) =>
+      index === 0 ? 'terrace' : getCyclicItem(SMALL_IMAGE_NAMES, index),
     ),
     phone: '+1 (312) 555-0199 '.padEnd(MAX_PHONE_LENGTH, '0'),
     website:

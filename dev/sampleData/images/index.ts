@@ -20,7 +20,7 @@ import terrace from './terrace.jpg';
 import tram from './tram.jpg';
 import windowSeat from './windowSeat.jpg';
 
-export const SAMPLE_PHOTOS = {
+export const SAMPLE_IMAGES = {
   bookshop,
   cafeFront,
   dinner,
@@ -44,5 +44,5 @@ export const SAMPLE_PHOTOS = {
   windowSeat,
 };
 
-export type SamplePhotoName = keyof typeof SAMPLE_PHOTOS;
-export type SamplePhoto = (typeof SAMPLE_PHOTOS)[SamplePhotoName];
+export type SampleImageName = keyof typeof SAMPLE_IMAGES;
+export type SampleImage = (typeof SAMPLE_IMAGES)[SampleImageName];

@@ -2,31 +2,31 @@ import type {ImageDraft} from '@/features/images/imageStore';
 import type {ImageFile} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
-import {SAMPLE_PHOTOS, type SamplePhoto, type SamplePhotoName} from './photos';
+import {SAMPLE_IMAGES, type SampleImage, type SampleImageName} from './images';
 
 /** Resolves with the path of a new temporary file, which the importer deletes. */
-export type PhotoCopier = (photo: SamplePhoto) => Promise<string>;
+export type ImageCopier = (image: SampleImage) => Promise<string>;
 
-export interface PhotoImporter {
+export interface ImageImporter {
   /** Stores one new file for each name, because rows never share a file. */
-  importPhotos(photoNames: SamplePhotoName[]): Promise<ImageFile[]>;
+  importImages(imageNames: SampleImageName[]): Promise<ImageFile[]>;
   /** Releases the draft and deletes the temporary files. */
   release(): Promise<void>;
 }
 
-export function createPhotoImporter(
+export function createImageImporter(
   files: FileService,
   draft: ImageDraft,
-  copyPhotoToTemporaryFile: PhotoCopier,
-): PhotoImporter {
-  const temporaryPaths = new Map<SamplePhotoName, string>();
+  copyImageToTemporaryFile: ImageCopier,
+): ImageImporter {
+  const temporaryPaths = new Map<SampleImageName, string>();
   return {
-    async importPhotos(photoNames) {
+    async importImages(imageNames) {
       const images: ImageFile[] = [];
-      for (const name of photoNames) {
+      for (const name of imageNames) {
         const path =
           temporaryPaths.get(name) ??
-          (await copyPhotoToTemporaryFile(SAMPLE_PHOTOS[name]));
+          (await copyImageToTemporaryFile(SAMPLE_IMAGES[name]));
         temporaryPaths.set(name, path);
         images.push(await draft.importImage(path));
       }
