@@ -8,7 +8,7 @@ import {
 
 import {AppText} from './AppText';
 import {Icon} from './Icon';
-import {MarkerIcon} from './MarkerIcon';
+import {MarkerDisc} from './MarkerDisc';
 import {MARKER_GLYPHS} from './markerGlyphs';
 
 interface IconGroupProps {
@@ -42,7 +42,7 @@ export function IconGroup({
             onPress={() => onSelect(iconId)}
             className="w-[16.66%] items-center py-1 active:opacity-70">
             {iconId === selectedIconId ? (
-              <MarkerIcon iconId={iconId} color={selectedColor} size={44} />
+              <MarkerDisc iconId={iconId} color={selectedColor} size={44} />
             ) : (
               <View className="h-11 w-11 items-center justify-center rounded-full bg-fill">
                 <Icon glyph={MARKER_GLYPHS[iconId]} color="textSecondary" />

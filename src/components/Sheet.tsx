@@ -14,8 +14,8 @@ import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
 import {useOverlay} from './useOverlay';
 import {FADE_TRANSITION, useSlideTransition} from './useSlideTransition';
 
-const DISMISS_DISTANCE = 80;
-const DISMISS_VELOCITY = 800;
+const MIN_SWIPE_POINTS = 80;
+const MIN_SWIPE_POINTS_PER_SECOND = 800;
 
 interface SheetProps {
   title: string;
@@ -46,8 +46,8 @@ export function Sheet({
     },
     onDeactivate: event => {
       if (
-        event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY
+        event.translationY > MIN_SWIPE_POINTS ||
+        event.velocityY > MIN_SWIPE_POINTS_PER_SECOND
       ) {
         scheduleOnRN(onDismiss);
       }

@@ -3,7 +3,7 @@ const FIXED_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
   transparent: '#00000000',
-  /** Behind white text or icons that lie on a photo. */
+  /** Behind white text or icons that lie on an image. */
   imageScrim: '#000000A6',
 };
 

@@ -9,7 +9,7 @@ export const CREATE_NOTEBOOK = [
   ) STRICT`,
 
   // `note` is last, so that reading the other columns skips its overflow pages.
-  // `image_count` and `cover_image_path` save lists two lookups for each marker.
+  // `image_count` and `cover_image_path` spare list queries two lookups per marker.
   // `insertion_order` breaks ties in `created_at`. AUTOINCREMENT keeps a deleted
   // marker's value free, so that a restore returns it to the same list index.
   `CREATE TABLE markers (
@@ -34,7 +34,7 @@ export const CREATE_NOTEBOOK = [
   `CREATE INDEX markers_by_map
     ON markers (map_id, created_at, latitude, longitude)`,
 
-  // Results of normalizeSearchText, apart so that a search scans no other column.
+  // Results of normalizeSearchText, in a separate table so that a search scans no other column.
   `CREATE TABLE marker_search_texts (
     marker_id TEXT PRIMARY KEY REFERENCES markers (id) ON DELETE CASCADE,
     search_title TEXT NOT NULL,

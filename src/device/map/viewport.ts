@@ -41,7 +41,7 @@ export function getCameraForRegion(
       latitude: unprojectLatitude((northY + southY) / 2),
       longitude: region.longitude,
     },
-    zoom: clamp(zoom, 0, MAX_FIT_ZOOM),
+    zoom: clampValue(zoom, 0, MAX_FIT_ZOOM),
     heading: 0,
     pitch: 0,
   };
@@ -67,7 +67,7 @@ function getZoomToFit(worldFraction: number, lengthPoints: number): number {
 /** Web Mercator: the distance north of the equator, as a fraction of the world. */
 function projectLatitude(latitude: number): number {
   const radians =
-    clamp(latitude, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) *
+    clampValue(latitude, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE) *
     RADIANS_PER_DEGREE;
   return Math.asinh(Math.tan(radians)) / (2 * Math.PI);
 }
@@ -76,6 +76,6 @@ function unprojectLatitude(y: number): number {
   return Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }

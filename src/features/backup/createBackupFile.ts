@@ -30,7 +30,7 @@ export interface BackupFile extends OutgoingFile, BackupSummary {
   sizeBytes: number;
 }
 
-/** Writes the zip among the exports, from where it can be saved or shared. */
+/** Writes the zip into the exports directory, from where it can be saved or shared. */
 export function createBackupFile(
   dependencies: BackupFileDependencies,
   controls: OperationControls,

@@ -3,7 +3,7 @@ import type {FileService} from '@/services/FileService';
 
 import {createExportPath} from './exportFiles';
 
-/** The directory is among the exports, so the next launch removes one that a kill leaves. */
+/** `directory` is inside the exports directory, so the next launch removes it if the process is killed. */
 export async function runInStagingDirectory<Result>(
   files: FileService,
   callback: (directory: string) => Promise<Result>,

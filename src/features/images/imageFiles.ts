@@ -29,7 +29,7 @@ export async function writeResizedImage(
   destinationPath: string,
   options: ResizeOptions,
 ): Promise<ImageSize> {
-  // The iOS resizer raises an uncaught native exception when its write fails.
+  // The iOS resizer's error does not identify a full disk.
   await assertFreeSpace(files);
 
   const {path, width, height} = await imageResizer.resizeToJpeg(

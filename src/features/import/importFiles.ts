@@ -11,7 +11,7 @@ const FILE_EXTENSION = /\.\w{1,8}$/;
 
 export type ImportServices = Pick<Services, 'files' | 'zip'>;
 
-/** Moves `document` among the import files, and resolves with a path that ends in its name. */
+/** Moves the document into the imports directory, and resolves with a path that ends in its name. */
 export async function stageDocument(
   files: FileService,
   {path, fileName}: LocalDocument,

@@ -16,9 +16,9 @@ import {useImportTask} from './hooks/useImportTask';
 import {ActionsSection} from './sections/ActionsSection';
 import {DestinationSection} from './sections/DestinationSection';
 import {EncodingSection} from './sections/EncodingSection';
+import {FileSummarySection} from './sections/FileSummarySection';
 import {ItemsSection} from './sections/ItemsSection';
 import {NoPointsSection} from './sections/NoPointsSection';
-import {SummarySection} from './sections/SummarySection';
 import {selectMarkerSamples} from './textSamples';
 
 type SheetName = 'destination' | 'encoding';
@@ -116,7 +116,7 @@ export function ImportPreview({
           hasPoints ? (
             <>
               <View className="gap-5 px-5 pb-4 pt-3">
-                <SummarySection
+                <FileSummarySection
                   fileName={getFileName(documentPath)}
                   maps={maps}
                   addedMarkers={addedMarkers}

@@ -50,11 +50,11 @@ export function describeFailure(failure: SourceFailure): FailureText {
       };
     }
     case 'archiveTooLarge':
-      return describeLimit(
+      return describeOversizedFile(
         `A KMZ can hold up to ${formatFileSize(MAX_ARCHIVE_BYTES)} and ${MAX_KML_ENTRY_COUNT} KML files.`,
       );
     case 'tooLarge':
-      return describeLimit(
+      return describeOversizedFile(
         failure.limitName === 'bytes'
           ? `The limit is ${MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE} MB, not counting photos.`
           : `The limit is ${formatNumber(MAX_IMPORT_ITEMS)} places.`,
@@ -86,7 +86,7 @@ export function describeMissingPoints(
   return 'Each place needs a latitude and longitude.';
 }
 
-function describeLimit(limitSentence: string): FailureText {
+function describeOversizedFile(limitSentence: string): FailureText {
   return {
     title: 'This file is too large',
     message: `${limitSentence} Export it in smaller parts.`,

@@ -57,7 +57,7 @@ export function readCsv(
   };
 }
 
-/** The title alone is no evidence, because Total is also a chain of filling stations. */
+/** The title alone does not identify a total row, because "Total" can be the name of a business. */
 function isTotalRow(item: SourceItem, precedingItems: SourceItem[]): boolean {
   return (
     TOTAL_TITLE.test(item.title) &&

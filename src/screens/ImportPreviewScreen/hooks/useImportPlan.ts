@@ -42,7 +42,7 @@ export function useImportPlan(
   return {
     ...preview,
     options,
-    // Consent to a split covers only the plan that it was given for.
+    // Consent to a split covers only the ImportPlan that it was given for.
     updateOptions: changes =>
       setOptions({...options, allowsSplit: false, ...changes}),
   };

@@ -3,7 +3,7 @@ import {type ReactElement, useMemo, useState} from 'react';
 
 import {CheckboxRow} from '../components/CheckboxRow';
 import {GroupRow} from '../components/GroupRow';
-import {ItemRow} from '../components/ItemRow';
+import {PreviewItemRow} from '../components/PreviewItemRow';
 import type {GroupName, PreviewGroup, PreviewItem} from '../previewGroups';
 
 type Row = PreviewGroup | PreviewItem | {kind: 'duplicatesOption'};
@@ -48,7 +48,7 @@ export function ItemsSection({
           />
         );
       case 'item':
-        return <ItemRow item={row} />;
+        return <PreviewItemRow item={row} />;
     }
   }
 

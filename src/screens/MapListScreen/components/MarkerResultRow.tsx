@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {useOpenMarker} from '@/hooks/useOpenMarker';
 import type {MarkerSearchResult} from '@/models/search';
 import {findMarkerMatch} from '@/models/searchMatch';
@@ -25,7 +25,7 @@ export function MarkerResultRow({marker, searchText}: MarkerResultRowProps) {
   return (
     <ResultRow
       illustration={
-        <MarkerIcon
+        <MarkerDisc
           iconId={marker.iconId}
           color={marker.iconColour}
           size={40}

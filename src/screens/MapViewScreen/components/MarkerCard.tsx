@@ -2,7 +2,7 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {useOpenMarker} from '@/hooks/useOpenMarker';
 import {Thumbnail} from '@/modals/Thumbnail';
 import type {Marker} from '@/models/marker';
@@ -36,7 +36,7 @@ export function MarkerCard({marker, distanceText, width}: MarkerCardProps) {
         className="min-h-[116px] flex-row items-center gap-3 rounded-xl border border-floatingBorder bg-surface p-[13px] active:bg-fill">
         <View className="flex-1 gap-1.5">
           <View className="flex-row items-center gap-2">
-            <MarkerIcon
+            <MarkerDisc
               iconId={marker.iconId}
               color={marker.iconColour}
               size={26}

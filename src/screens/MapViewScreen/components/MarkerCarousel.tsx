@@ -16,7 +16,7 @@ import {MarkerCard} from './MarkerCard';
 const SIDE_INSET = 20;
 
 /** A card counts as selected once a swipe has come to rest on it. */
-const VIEWABILITY_CONFIG = {
+const SELECTED_CARD_VIEWABILITY = {
   itemVisiblePercentThreshold: 80,
   minimumViewTime: 120,
 };
@@ -87,7 +87,7 @@ export function MarkerCarousel({
       disableIntervalMomentum
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      viewabilityConfig={VIEWABILITY_CONFIG}
+      viewabilityConfig={SELECTED_CARD_VIEWABILITY}
       onViewableItemsChanged={selectVisibleMarker}
       className="-mb-2.5"
       contentContainerStyle={{paddingHorizontal: SIDE_INSET}}

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {useOpenMarker} from '@/hooks/useOpenMarker';
 import {Thumbnail} from '@/modals/Thumbnail';
 import type {Marker} from '@/models/marker';
@@ -41,7 +41,7 @@ export function MarkerRow({
         isSelected ? 'bg-accentSoft' : 'bg-transparent',
       )}>
       <View className="min-h-[88px] flex-row items-center gap-3 border-b border-divider py-2.5">
-        <MarkerIcon
+        <MarkerDisc
           iconId={marker.iconId}
           color={marker.iconColour}
           size={40}

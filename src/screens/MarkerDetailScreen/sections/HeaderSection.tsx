@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {useMapBook} from '@/hooks/mapBooks';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 import {useDistanceFormatter} from '@/hooks/useDistanceFormatter';
@@ -21,7 +21,7 @@ export function HeaderSection({marker}: HeaderSectionProps) {
   return (
     <View className="gap-4 px-5">
       <View className="flex-row gap-3">
-        <MarkerIcon
+        <MarkerDisc
           iconId={marker.iconId}
           color={marker.iconColour}
           size={48}

@@ -5,13 +5,13 @@ import type {ImageFile} from '@/models/markerImage';
 
 import {useMarkerForm} from './useMarkerForm';
 
-interface FormImages {
+interface ImageListField {
   images: ImageFile[];
   removeImage: (relativePath: string) => void;
   moveImage: (fromIndex: number, toIndex: number) => void;
 }
 
-export function useFormImages(): FormImages {
+export function useFormImages(): ImageListField {
   const {control, getValues, setValue} = useMarkerForm();
 
   // An import can append an image between a render and a press.

@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {MARKER_ICON_LABELS} from '@/models/markerIcons';
 import {PALETTE} from '@/models/palette';
 
@@ -26,7 +26,7 @@ export function IconSection({onPress}: IconSectionProps) {
       aria-valuetext={description}
       onPress={() => onPress()}
       className="-m-2 flex-row items-center gap-3 rounded-xl p-2 active:bg-fill">
-      <MarkerIcon iconId={iconId} color={iconColour} size={44} />
+      <MarkerDisc iconId={iconId} color={iconColour} size={44} />
       <View className="flex-1">
         <AppText variant="bodyStrong">Icon and colour</AppText>
         <AppText variant="caption" color="textTertiary">

@@ -5,7 +5,7 @@ import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {MapIcon} from '@/components/MapIcon';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import {useHasLargeText} from '@/components/useHasLargeText';
 import {type DeletedItem, getRemainingDayCount} from '@/models/deletedItem';
 import {formatCount} from '@/models/formatting';
@@ -57,7 +57,7 @@ export function DeletedItemRow({
       {item.kind === 'mapBook' ? (
         <MapIcon color={item.colour} size={40} />
       ) : (
-        <MarkerIcon iconId={item.iconId} color={item.iconColour} size={40} />
+        <MarkerDisc iconId={item.iconId} color={item.iconColour} size={40} />
       )}
       <View className="flex-1">
         <View accessible>

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 import type {Marker} from '@/models/marker';
 
 interface EndpointIconProps {
@@ -12,7 +12,7 @@ interface EndpointIconProps {
 export function EndpointIcon({marker, size}: EndpointIconProps) {
   if (marker) {
     return (
-      <MarkerIcon
+      <MarkerDisc
         iconId={marker.iconId}
         color={marker.iconColour}
         size={size}

@@ -15,7 +15,7 @@ import {useMatchingTags} from '@/hooks/useMatchingTags';
 import {formatCount} from '@/models/formatting';
 import type {Tag} from '@/models/tag';
 
-import {TagRow} from '../components/TagRow';
+import {TagUsageRow} from '../components/TagUsageRow';
 
 interface TagsSectionProps {
   onSelect: (tag: Tag) => void;
@@ -61,7 +61,7 @@ export function TagsSection({onSelect}: TagsSectionProps) {
           data={matchingTags}
           keyExtractor={tag => tag.name}
           renderItem={({item: tag}) => (
-            <TagRow tag={tag} onPress={() => onSelect(tag)} />
+            <TagUsageRow tag={tag} onPress={() => onSelect(tag)} />
           )}
           ListHeaderComponent={
             <AppText

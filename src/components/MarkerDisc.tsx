@@ -5,14 +5,14 @@ import type {MarkerIconId} from '@/models/markerIcons';
 import {Icon} from './Icon';
 import {MARKER_GLYPHS} from './markerGlyphs';
 
-interface MarkerIconProps {
+interface MarkerDiscProps {
   iconId: MarkerIconId;
   color: string;
   size: number;
 }
 
 /** A marker's disc as lists and headers show it. */
-export function MarkerIcon({iconId, color, size}: MarkerIconProps) {
+export function MarkerDisc({iconId, color, size}: MarkerDiscProps) {
   return (
     <View
       style={{width: size, height: size, backgroundColor: color}}

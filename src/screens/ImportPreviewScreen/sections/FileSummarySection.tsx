@@ -12,7 +12,7 @@ import {PALETTE_HEX} from '@/models/palette';
 
 const MAX_PLOTTED_MARKERS = 100;
 
-interface SummarySectionProps {
+interface FileSummarySectionProps {
   fileName: string;
   maps: ImportedMap[];
   addedMarkers: ImportedMarker[];
@@ -20,12 +20,12 @@ interface SummarySectionProps {
 }
 
 /** Memoized, because each progress update renders the screen and this visits every marker. */
-export const SummarySection = memo(function Summary({
+export const FileSummarySection = memo(function Summary({
   fileName,
   maps,
   addedMarkers,
   isReady,
-}: SummarySectionProps) {
+}: FileSummarySectionProps) {
   const markers = maps.flatMap(map => map.markers);
   const plotStep = Math.ceil(markers.length / MAX_PLOTTED_MARKERS);
   const imageCount = addedMarkers.reduce(

@@ -1,16 +1,20 @@
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {MarkerIcon} from '@/components/MarkerIcon';
+import {MarkerDisc} from '@/components/MarkerDisc';
 
 import type {PreviewItem} from '../previewGroups';
 
-export function ItemRow({item: {title, detail, marker}}: {item: PreviewItem}) {
+export function PreviewItemRow({
+  item: {title, detail, marker},
+}: {
+  item: PreviewItem;
+}) {
   return (
     <View accessible className="flex-row items-center gap-3 px-5 pb-3 pt-0.5">
       <View className="w-9 items-center">
         {marker ? (
-          <MarkerIcon
+          <MarkerDisc
             iconId={marker.iconId}
             color={marker.iconColour}
             size={28}

@@ -8,12 +8,12 @@ import {IconDisc} from '@/components/IconDisc';
 import {formatCount} from '@/models/formatting';
 import type {Tag} from '@/models/tag';
 
-interface TagRowProps {
+interface TagUsageRowProps {
   tag: Tag;
   onPress: () => void;
 }
 
-export function TagRow({tag, onPress}: TagRowProps) {
+export function TagUsageRow({tag, onPress}: TagUsageRowProps) {
   const useCountText = formatCount(tag.useCount, 'marker');
 
   return (
