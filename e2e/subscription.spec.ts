@@ -19,7 +19,7 @@ test('a purchase on one phone unlocks CSV export on another, without a reload', 
   await new AppDriver(buyerPage).open();
   await signIn(buyerPage, email);
 
-  await subscribe(buyerPage);
+  await purchaseSubscription(buyerPage);
   await expect(page.getByText(/^Active until/)).toBeVisible();
   const {content} = await app.captureDownload(getButton(page, 'Export CSV'));
 
