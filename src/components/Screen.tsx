@@ -1,5 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import clsx from 'clsx';
+import {useSetAtom} from 'jotai';
 import {
   type ReactNode,
   useCallback,
@@ -8,6 +9,8 @@ import {
   useState,
 } from 'react';
 import {View} from 'react-native';
+
+import {toastAtom} from '@/atoms/toast';
 
 import {OverlayContext} from './OverlayContext';
 
@@ -26,12 +29,20 @@ export function Screen({
   const [overlayCount, setOverlayCount] = useState(0);
   const navigation = useContext(NavigationContext);
   const isInOverlay = useContext(OverlayContext) !== null;
+  const setToast = useSetAtom(toastAtom);
   const hasOverlay = overlayCount > 0;
 
   const registerOverlay = useCallback(() => {
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, []);
+
+  // A toast from before the overlay would cover its content.
+  useEffect(() => {
+    if (hasOverlay) {
+      setToast(null);
+    }
+  }, [hasOverlay, setToast]);
 
   // The iOS back swipe would remove the screen with its overlay's input or running task.
   useEffect(() => {
