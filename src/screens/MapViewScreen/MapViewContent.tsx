@@ -35,6 +35,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
   const {hasMapsKey} = useServices().configuration;
   const [isListMode, setIsListMode] = useState(!hasMapsKey);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null);
   const isFull = (mapBook?.markerCount ?? 0) >= MAX_MARKERS_PER_MAP;
   const filter = useMarkerFilter(markers);
   const selection = useMarkerSelection(filter.matchingMarkers);
@@ -50,11 +51,17 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
     useAddMarker({
       mapId,
       isFull,
-      filter,
       camera,
       location,
+      onEditorOpen: resetView,
       onLimitReached: restoreLimitNotice,
     });
+
+  /** A filter could hide a new marker, and a selected marker would pull the map away from it. */
+  function resetView() {
+    filter.clearFilter();
+    setSelectedMarkerId(null);
+  }
 
   function openSheet(name: SheetName) {
     Keyboard.dismiss();
@@ -83,6 +90,8 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
           camera={camera}
           location={location}
           isCovered={isListMode}
+          selectedMarkerId={selectedMarkerId}
+          onSelectMarker={setSelectedMarkerId}
           onLongPress={addAtPressedPosition}
           onChangeMapType={() => openSheet('mapType')}
         />

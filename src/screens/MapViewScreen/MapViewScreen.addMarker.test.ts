@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pressMap} from '../../../test/fakes/FakeMapCanvas';
+import {getMapCanvasState, pressMap} from '../../../test/fakes/FakeMapCanvas';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {fillField, pressButton} from '../../../test/interactions';
 import {saveMarker} from '../../../test/markerEditor';
@@ -9,6 +9,16 @@ import {openMapView} from '../../../test/openScreens';
 const SEARCH_LABEL = 'Search Tokyo coffee';
 
 describe('at the current location', () => {
+  it('deselects the previous marker, so that the map stays on the new one', async () => {
+    const editor = await openMapView([{title: 'Bakery'}]);
+    await pressButton('Bakery marker');
+
+    await pressButton('Add at my location');
+    await saveMarker(editor);
+
+    expect((await getMapCanvasState()).selectedMarkerId).toBeNull();
+  });
+
   it('saves with the suggested title on one more press', async () => {
     const app = await openMapView([]);
     await pressButton('Add at my location');

@@ -8,14 +8,13 @@ import {useServices} from '@/services/ServicesContext';
 
 import type {MapCamera} from './useMapCamera';
 import type {MapLocation} from './useMapLocation';
-import type {MarkerFilterState} from './useMarkerFilter';
 
 interface AddMarkerOptions {
   mapId: string;
   isFull: boolean;
-  filter: MarkerFilterState;
   camera: MapCamera;
   location: MapLocation;
+  onEditorOpen: () => void;
   onLimitReached: () => void;
 }
 
@@ -29,9 +28,9 @@ interface AddMarkerActions {
 export function useAddMarker({
   mapId,
   isFull,
-  filter,
   camera,
   location,
+  onEditorOpen,
   onLimitReached,
 }: AddMarkerOptions): AddMarkerActions {
   const navigation = useNavigation();
@@ -43,8 +42,7 @@ export function useAddMarker({
       return;
     }
     Keyboard.dismiss();
-    // An active filter could hide the new marker.
-    filter.clearFilter();
+    onEditorOpen();
     navigation.navigate('MarkerEditor', {mapId, ...params});
   }
 

@@ -31,6 +31,8 @@ interface MapSectionProps {
   location: MapLocation;
   /** The list covers the map, which stays mounted and keeps its position. */
   isCovered: boolean;
+  selectedMarkerId: string | null;
+  onSelectMarker: (markerId: string | null) => void;
   onLongPress: (coordinate: Coordinate) => void;
   onChangeMapType: () => void;
 }
@@ -40,6 +42,8 @@ export function MapSection({
   camera,
   location,
   isCovered,
+  selectedMarkerId,
+  onSelectMarker,
   onLongPress,
   onChangeMapType,
 }: MapSectionProps) {
@@ -53,7 +57,6 @@ export function MapSection({
     getRegionForCoordinates(matchingMarkers),
   );
   const [cardHeight, setCardHeight] = useState(0);
-  const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null);
   const selectedMarker = matchingMarkers.find(
     ({id}) => id === selectedMarkerId,
   );
@@ -66,10 +69,13 @@ export function MapSection({
     }
   }, [selectedMarker, cardHeight, revealCoordinate]);
 
-  const selectMarker = useCallback((markerId: string | null) => {
-    Keyboard.dismiss();
-    setSelectedMarkerId(markerId);
-  }, []);
+  const selectMarker = useCallback(
+    (markerId: string | null) => {
+      Keyboard.dismiss();
+      onSelectMarker(markerId);
+    },
+    [onSelectMarker],
+  );
 
   return (
     <View
@@ -128,7 +134,7 @@ export function MapSection({
             <MarkerCarousel
               markers={matchingMarkers}
               selectedMarker={selectedMarker}
-              onSelect={setSelectedMarkerId}
+              onSelect={onSelectMarker}
             />
           ) : (
             <MapHint filter={filter} />
