@@ -37,6 +37,16 @@ describe("the app's own export", () => {
 });
 
 describe('a spreadsheet', () => {
+  it('takes the title from a customer column that precedes a contact name', () => {
+    const result = parseCsv(
+      'Customer;Contact name;Lat;Lon\nNorth depot;Reception;1;2',
+    );
+
+    expect(getMarkers(result)).toMatchObject([
+      {title: 'North depot', note: 'Contact name: Reception'},
+    ]);
+  });
+
   it('maps its columns to marker fields', () => {
     expect(getMarkers(parseFixture('spreadsheet.csv'))[0]).toMatchObject({
       title: 'Café Müller',

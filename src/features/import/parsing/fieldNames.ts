@@ -74,6 +74,7 @@ const LABEL_WORDS = indexLabels([
 /** Whole labels that often mean something else. */
 const SECONDARY_LABELS = indexLabels([
   ['title', 'place label site poi venue waypoint ort bezeichnung lieu lugar'],
+  ['title', 'customer client company business store kunde firma contactname'],
   ['phone', 'mobile'],
   ['latitude', 'y ycoord pointy breite'],
   ['longitude', 'x xcoord pointx länge'],
@@ -119,7 +120,7 @@ function matchWords(words: string[]): FieldName[] {
 function matchField(label: string): FieldMatch | null {
   const words = splitWords(label);
   const key = words.join('');
-  const wordFields = matchWords(words);
+  const wordFields = SECONDARY_LABELS.has(key) ? [] : matchWords(words);
   const hasBothAxes =
     wordFields.includes('latitude') && wordFields.includes('longitude');
   const candidates: (FieldName | undefined)[] = [
