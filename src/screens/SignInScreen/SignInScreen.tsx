@@ -5,7 +5,6 @@ import {Screen} from '@/components/Screen';
 import {TopBar} from '@/components/TopBar';
 import {useIsLockEnabled} from '@/hooks/lock';
 import {useSession} from '@/hooks/session';
-import {useShowToast} from '@/hooks/useShowToast';
 import {PasscodePrompt} from '@/modals/PasscodePrompt';
 import {SignInForm} from '@/modals/SignInForm';
 import type {RouteProps} from '@/routes/routes';
@@ -15,14 +14,8 @@ const EXPIRED_NOTICE =
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {data: session, isPending} = useSession();
-  const showToast = useShowToast();
   const isLockEnabled = useIsLockEnabled();
   const [isPasscodeVerified, setIsPasscodeVerified] = useState(false);
-
-  function finishSignIn() {
-    showToast('Signed in');
-    navigation.goBack();
-  }
 
   // The linked account can remove the lock. Even the same address can sign in to a new account.
   if (isLockEnabled && !isPasscodeVerified) {
@@ -44,7 +37,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
           <SignInForm
             initialEmail={session?.account?.email ?? ''}
             notice={session?.status === 'expired' ? EXPIRED_NOTICE : undefined}
-            onSignedIn={finishSignIn}
+            onSignedIn={() => navigation.goBack()}
           />
         )}
       </KeyboardAvoidingArea>
