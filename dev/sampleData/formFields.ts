@@ -4,7 +4,7 @@ import {
   type MarkerFormValues,
   markerFormSchema,
 } from '@/models/markerForm';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import {PALETTE} from '@/models/palette';
 
 import type {ColorLabel, SampleMapBook, SampleMarker} from './types';
@@ -21,7 +21,7 @@ export function parseMapBookFields(sample: SampleMapBook): MapBookFields {
 
 export function parseMarkerFields(
   sample: SampleMarker,
-  images: ImageFile[],
+  images: StoredImage[],
 ): MarkerFields {
   const [latitude, longitude] = sample.position;
   const [iconId, color] = sample.icon;

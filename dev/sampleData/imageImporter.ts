@@ -1,5 +1,5 @@
 import type {ImageDraft} from '@/features/images/imageStore';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
 import {SAMPLE_IMAGES, type SampleImage, type SampleImageName} from './images';
@@ -9,7 +9,7 @@ export type ImageCopier = (image: SampleImage) => Promise<string>;
 
 export interface ImageImporter {
   /** Stores one new file for each name, because rows never share a file. */
-  importImages(imageNames: SampleImageName[]): Promise<ImageFile[]>;
+  importImages(imageNames: SampleImageName[]): Promise<StoredImage[]>;
   /** Releases the draft and deletes the temporary files. */
   release(): Promise<void>;
 }
@@ -22,7 +22,7 @@ export function createImageImporter(
   const temporaryPaths = new Map<SampleImageName, string>();
   return {
     async importImages(imageNames) {
-      const images: ImageFile[] = [];
+      const images: StoredImage[] = [];
       for (const name of imageNames) {
         const path =
           temporaryPaths.get(name) ??

@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import {NotFoundError, assertWithinLimit} from '@/models/errors';
-import type {ImageFile, ImageSize, MarkerImage} from '@/models/markerImage';
+import type {ImageSize, MarkerImage, StoredImage} from '@/models/markerImage';
 
 import {
   type DatabaseReader,
@@ -89,7 +89,7 @@ export async function assertPathsReferenced(
 export async function setMarkerImages(
   transaction: Transaction,
   markerId: string,
-  images: readonly ImageFile[],
+  images: readonly StoredImage[],
   timestamp: string,
 ): Promise<string[]> {
   assertWithinLimit('images', {addedCount: images.length});

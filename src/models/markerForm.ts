@@ -14,7 +14,7 @@ import {
   MAX_TITLE_LENGTH,
 } from './limits';
 import {MARKER_ICON_IDS} from './markerIcons';
-import type {ImageFile} from './markerImage';
+import type {StoredImage} from './markerImage';
 import {phoneSchema} from './phone';
 import {mergeTags, parseTags} from './tag';
 import {
@@ -43,7 +43,7 @@ export const markerFormSchema = z
     tags: z.array(z.string()),
     pendingTagText: z.string(),
     images: z
-      .array(z.custom<ImageFile>())
+      .array(z.custom<StoredImage>())
       .max(
         MAX_IMAGES_PER_MARKER,
         `A marker can have up to ${MAX_IMAGES_PER_MARKER} photos.`,

@@ -5,14 +5,14 @@ export interface ImageSize {
 }
 
 /** An immutable JPEG in app storage. */
-export interface ImageFile extends ImageSize {
+export interface StoredImage extends ImageSize {
   /** Relative to the document directory, whose path changes on iOS updates. */
   relativePath: string;
   sizeBytes: number;
   sha256: string;
 }
 
-export interface MarkerImage extends ImageFile {
+export interface MarkerImage extends StoredImage {
   id: string;
   markerId: string;
   sortIndex: number;

@@ -1,6 +1,6 @@
 import type {MapBookFields} from './mapBookForm';
 import type {MarkerFields} from './markerForm';
-import type {ImageFile} from './markerImage';
+import type {StoredImage} from './markerImage';
 
 export interface NotebookCounts {
   mapCount: number;
@@ -17,7 +17,7 @@ interface RowMetadata {
 
 export type NewMapBook = MapBookFields & RowMetadata;
 
-export type NewMarkerImage = ImageFile & Omit<RowMetadata, 'updatedAt'>;
+export type NewMarkerImage = StoredImage & Omit<RowMetadata, 'updatedAt'>;
 
 export interface NewMarker extends MarkerFields, RowMetadata {
   mapId: string;

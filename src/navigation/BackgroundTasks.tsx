@@ -13,7 +13,7 @@ export function BackgroundTasks() {
   useAccountSync();
   useIncomingDocuments();
   useLaunchCleanup();
-  // Loads the plan ahead of Settings, so that it never shows a subscriber the free plan first.
+  // Loads the entitlement ahead of Settings, so that a subscriber never sees "Free plan" first.
   useEntitlement();
 
   useEffect(() => {

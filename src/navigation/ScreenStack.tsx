@@ -31,7 +31,7 @@ export function ScreenStack() {
         headerShown: false,
         animation: isMotionReduced ? 'fade' : 'default',
         animationDuration: 280,
-        // A full-width back swipe would compete with panning a map or a photo.
+        // A full-width back swipe would compete with panning a map or an image.
         fullScreenGestureEnabled: false,
       }}
       screenListeners={({navigation}) => ({

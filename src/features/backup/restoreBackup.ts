@@ -2,7 +2,7 @@ import type {ImageDraft} from '@/features/images/imageStore';
 import type {Notebook} from '@/features/notebook/notebook';
 import {replaceNotebook} from '@/features/notebook/replaceNotebook';
 import type {BackupSummary} from '@/models/backup';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
 import {type BackupImage, getImageEntryPath} from './backupFormat';
@@ -107,13 +107,13 @@ async function stageImages(
   images: BackupImage[],
   directory: string,
   controls: OperationControls,
-): Promise<Map<string, ImageFile>> {
+): Promise<Map<string, StoredImage>> {
   const entryPaths = await listImagePaths(files, directory);
-  const firstFilesByHash = new Map<string, Promise<ImageFile>>();
-  const filesById = new Map<string, ImageFile>();
+  const firstFilesByHash = new Map<string, Promise<StoredImage>>();
+  const filesById = new Map<string, StoredImage>();
 
   /** Equal images share a file in a backup, but each row owns one. */
-  async function storeImage(image: BackupImage): Promise<ImageFile> {
+  async function storeImage(image: BackupImage): Promise<StoredImage> {
     const firstFile = firstFilesByHash.get(image.sha256);
     if (firstFile !== undefined) {
       return draft.copyImage(await firstFile);

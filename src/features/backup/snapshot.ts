@@ -1,7 +1,7 @@
 import {readNotebookSnapshot} from '@/database/notebookRepository';
 import {runInStagingDirectory} from '@/features/export/stagingDirectory';
 import {getImagePath} from '@/features/images/imagePaths';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
 import {
@@ -74,7 +74,7 @@ export async function runWithSnapshot<Result>(
 /** For a `runWithSnapshot` callback, before it copies or uploads `images`. */
 export async function verifyImages(
   files: FileService,
-  images: readonly ImageFile[],
+  images: readonly StoredImage[],
   controls: OperationControls,
 ): Promise<void> {
   const damagedPaths: string[] = [];
@@ -91,7 +91,7 @@ export async function verifyImages(
 /** An unreadable file counts as damaged, because it would otherwise fail every backup. */
 async function isImageIntact(
   files: FileService,
-  {relativePath, sha256}: ImageFile,
+  {relativePath, sha256}: StoredImage,
 ): Promise<boolean> {
   const actualSha256 = await files
     .computeSha256(getImagePath(files, relativePath))

@@ -1,6 +1,6 @@
 import {getImagePath} from '@/features/images/imagePaths';
 import {createSafeFileName} from '@/models/fileName';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 import type {OutgoingFile} from '@/services/ShareService';
 
@@ -9,7 +9,7 @@ import {createExportPath} from './exportFiles';
 /** Copies `image` to a path from which it can be shared, named after its marker. */
 export async function exportImage(
   files: FileService,
-  image: ImageFile,
+  image: StoredImage,
   markerTitle: string,
 ): Promise<OutgoingFile> {
   const path = await createExportPath(

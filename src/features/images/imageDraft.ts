@@ -2,7 +2,7 @@ import pLimit, {type LimitFunction} from 'p-limit';
 
 import {translateStorageError} from '@/models/errors';
 import {getParentDirectory} from '@/models/filePath';
-import type {ImageFile, ImageSize} from '@/models/markerImage';
+import type {ImageSize, StoredImage} from '@/models/markerImage';
 import type {FileService} from '@/services/FileService';
 
 import {type ImageServices, writeResizedImage} from './imageFiles';
@@ -14,11 +14,11 @@ const MAX_CONCURRENT_FILE_OPERATIONS = 4;
 /** Holds the references to new files until a row refers to them. */
 export interface ImageDraft {
   /** Stores a resized copy of `sourcePath`. */
-  importImage(sourcePath: string): Promise<ImageFile>;
+  importImage(sourcePath: string): Promise<StoredImage>;
   /** Moves the JPEG at `sourcePath` into the store, with its bytes unchanged. */
-  adoptImage(sourcePath: string, size: ImageSize): Promise<ImageFile>;
+  adoptImage(sourcePath: string, size: ImageSize): Promise<StoredImage>;
   /** Duplicates a stored image. If its file is missing, so is the copy's. */
-  copyImage(image: ImageFile): Promise<ImageFile>;
+  copyImage(image: StoredImage): Promise<StoredImage>;
   /**
    * Cancels queued writes and removes the files that no row refers to. A
    * transaction that is already queued completes before that check.
@@ -29,7 +29,7 @@ export interface ImageDraft {
 export interface ImageDrafts {
   createDraft(): ImageDraft;
   /** Returns the write of an unreleased draft, which may be pending. */
-  findDraftImage(relativePath: string): Promise<ImageFile> | undefined;
+  findDraftImage(relativePath: string): Promise<StoredImage> | undefined;
 }
 
 export function createImageDrafts(
@@ -40,7 +40,7 @@ export function createImageDrafts(
   // Decoding a camera image takes up to 200 MB, so imports run one at a time.
   const enqueueImport = pLimit(1);
   const enqueueFileOperation = pLimit(MAX_CONCURRENT_FILE_OPERATIONS);
-  const writesByPath = new Map<string, Promise<ImageFile>>();
+  const writesByPath = new Map<string, Promise<StoredImage>>();
 
   function createDraft(): ImageDraft {
     const relativePaths: string[] = [];
@@ -48,8 +48,8 @@ export function createImageDrafts(
 
     function addImage(
       enqueue: LimitFunction,
-      writeImage: (relativePath: string) => Promise<ImageFile>,
-    ): Promise<ImageFile> {
+      writeImage: (relativePath: string) => Promise<StoredImage>,
+    ): Promise<StoredImage> {
       const relativePath = createRelativePath();
       const write = enqueue(async () => {
         if (isReleased) {
@@ -97,7 +97,7 @@ async function storeResizedImage(
   services: ImageServices,
   sourcePath: string,
   relativePath: string,
-): Promise<ImageFile> {
+): Promise<StoredImage> {
   const size = await writeResizedImage(
     services,
     sourcePath,
@@ -112,7 +112,7 @@ async function storeMovedImage(
   sourcePath: string,
   size: ImageSize,
   relativePath: string,
-): Promise<ImageFile> {
+): Promise<StoredImage> {
   const imagePath = getImagePath(files, relativePath);
   await files.createDirectory(getParentDirectory(imagePath));
   await files.moveFile(sourcePath, imagePath);
@@ -121,9 +121,9 @@ async function storeMovedImage(
 
 async function storeCopiedImage(
   files: FileService,
-  image: ImageFile,
+  image: StoredImage,
   relativePath: string,
-): Promise<ImageFile> {
+): Promise<StoredImage> {
   const sourcePath = getImagePath(files, image.relativePath);
   if (await files.pathExists(sourcePath)) {
     await files.copyFile(sourcePath, getImagePath(files, relativePath));
@@ -136,7 +136,7 @@ async function describeImageFile(
   files: FileService,
   relativePath: string,
   {width, height}: ImageSize,
-): Promise<ImageFile> {
+): Promise<StoredImage> {
   const imagePath = getImagePath(files, relativePath);
   return {
     relativePath,

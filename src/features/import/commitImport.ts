@@ -8,7 +8,7 @@ import {insertMarkers} from '@/database/markerInsertion';
 import type {ImageDraft} from '@/features/images/imageStore';
 import type {Notebook} from '@/features/notebook/notebook';
 import {StorageFullError, translateStorageError} from '@/models/errors';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import type {ProgressControls} from '@/models/progress';
 
 import {type ImportServices, runWithExtractedEntry} from './importFiles';
@@ -67,7 +67,7 @@ async function storeImages(
     .flatMap(marker =>
       marker.imagePaths.map(entryPath => ({marker, entryPath})),
     );
-  const imagesByMarker = new Map<ImportedMarker, ImageFile[]>();
+  const imagesByMarker = new Map<ImportedMarker, StoredImage[]>();
   const failedImageTitles: string[] = [];
 
   for (const [index, {marker, entryPath}] of references.entries()) {
@@ -101,7 +101,7 @@ async function storeImages(
 async function insertTargets(
   {database, getTimestamp}: Notebook,
   targets: readonly ImportTarget[],
-  imagesByMarker: ReadonlyMap<ImportedMarker, ImageFile[]>,
+  imagesByMarker: ReadonlyMap<ImportedMarker, StoredImage[]>,
   {signal, onProgress}: ProgressControls,
 ) {
   const timestamp = getTimestamp();

@@ -5,7 +5,7 @@ import {deleteDraftOfTarget} from '@/database/markerDraftRepository';
 import {insertMarkerRows, updateMarkerRows} from '@/database/markerRepository';
 import type {MarkerDraftTarget} from '@/models/markerDraft';
 import type {MarkerFields} from '@/models/markerForm';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 
 import type {Notebook} from './notebook';
 
@@ -54,7 +54,7 @@ export function deleteMarkers(
 async function runSave<Result>(
   {database, imageStore}: Notebook,
   target: MarkerDraftTarget,
-  images: readonly ImageFile[],
+  images: readonly StoredImage[],
   writeRows: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const storedPaths = imageStore.excludeDraftPaths(

@@ -112,7 +112,7 @@ it('stores changes when the app enters the background', async () => {
   );
 });
 
-it('takes a photo even if the draft cannot be stored', async () => {
+it('captures an image even if the draft cannot be stored', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const {services} = await openNewMarkerEditor();
   failDatabaseStatements(services, /INSERT INTO marker_draft/);

@@ -1,13 +1,13 @@
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 
 export interface ImageGridItem {
   key: string;
   /** Null while the import is pending. */
-  image: ImageFile | null;
+  image: StoredImage | null;
 }
 
 export function createImageGridItems(
-  images: ImageFile[],
+  images: StoredImage[],
   pendingCount: number,
 ): ImageGridItem[] {
   return [

@@ -4,11 +4,11 @@ import Share from 'lucide-react-native/icons/share';
 import {IconButton} from '@/components/IconButton';
 import {exportImage} from '@/features/export/exportImage';
 import {useShowToast} from '@/hooks/useShowToast';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 import {useServices} from '@/services/ServicesContext';
 
 interface ShareImageButtonProps {
-  image: ImageFile;
+  image: StoredImage;
   markerTitle: string;
 }
 

@@ -5,11 +5,11 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {Spinner} from '@/components/Spinner';
 import {Thumbnail} from '@/modals/Thumbnail';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 
 interface ImageGridTileProps {
   /** Null while the import is pending. */
-  image: ImageFile | null;
+  image: StoredImage | null;
   index: number;
   onRemove: (relativePath: string) => void;
 }

@@ -11,12 +11,12 @@ import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {Icon} from '@/components/Icon';
 import {Thumbnail} from '@/modals/Thumbnail';
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 
 const DRAG_DELAY_MS = 200;
 
 interface ImageOrderRowProps {
-  image: ImageFile;
+  image: StoredImage;
   index: number;
   imageCount: number;
   onMove: (fromIndex: number, toIndex: number) => void;

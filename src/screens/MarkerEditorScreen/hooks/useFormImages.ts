@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
 import {reorderItems} from 'react-native-reorderable-list';
 
-import type {ImageFile} from '@/models/markerImage';
+import type {StoredImage} from '@/models/markerImage';
 
 import {useMarkerForm} from './useMarkerForm';
 
 interface ImageListField {
-  images: ImageFile[];
+  images: StoredImage[];
   removeImage: (relativePath: string) => void;
   moveImage: (fromIndex: number, toIndex: number) => void;
 }
@@ -15,7 +15,7 @@ export function useFormImages(): ImageListField {
   const {control, getValues, setValue} = useMarkerForm();
 
   // An import can append an image between a render and a press.
-  function updateImages(update: (images: ImageFile[]) => ImageFile[]) {
+  function updateImages(update: (images: StoredImage[]) => StoredImage[]) {
     setValue('images', update(getValues('images')), {shouldDirty: true});
   }
 
