@@ -1,7 +1,9 @@
 import {LimitExceededError, NotFoundError, StorageFullError} from './errors';
+import {MAX_MARKERS_PER_MAP} from './limits';
 
 export const STORAGE_FULL_MESSAGE =
   'Your phone’s storage is full. Free up some space and try again.';
+export const MAP_FULL_MESSAGE = `This map has ${MAX_MARKERS_PER_MAP} markers, the most it can hold.`;
 
 /** The user's message for a failed transaction on existing maps or markers. */
 export function getWriteErrorMessage(error: unknown): string {

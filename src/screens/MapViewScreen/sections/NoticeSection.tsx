@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import {Banner} from '@/components/Banner';
 import type {LabeledAction} from '@/components/LabeledAction';
-import {MAX_MARKERS_PER_MAP} from '@/models/limits';
+import {MAP_FULL_MESSAGE} from '@/models/writeErrorMessage';
 import {useServices} from '@/services/ServicesContext';
 
 import type {MapNotice} from '../hooks/useMapNotice';
@@ -14,7 +14,7 @@ const BANNERS = {
   limit: {
     tone: 'warning',
     glyph: TriangleAlert,
-    message: `This map has ${MAX_MARKERS_PER_MAP} markers, the most it can hold.`,
+    message: MAP_FULL_MESSAGE,
   },
   noMapsKey: {
     glyph: MapIcon,

@@ -6,7 +6,8 @@ import {
   NotFoundError,
   StorageFullError,
 } from '@/models/errors';
-import {MAX_IMAGES_PER_MARKER, MAX_MARKERS_PER_MAP} from '@/models/limits';
+import {MAX_IMAGES_PER_MARKER} from '@/models/limits';
+import {MAP_FULL_MESSAGE} from '@/models/writeErrorMessage';
 
 import type {MarkerSubmission} from '../hooks/useMarkerSubmit';
 
@@ -47,7 +48,7 @@ function getSaveErrorMessage(error: unknown, notFoundMessage: string): string {
   if (error instanceof LimitExceededError) {
     return error.limitName === 'images'
       ? `A marker can hold ${MAX_IMAGES_PER_MARKER} photos. Remove some, then save again.`
-      : `This map has ${MAX_MARKERS_PER_MAP} markers, the most it can hold.`;
+      : MAP_FULL_MESSAGE;
   }
   return 'Couldn’t save this marker. Your changes are still here, so try again.';
 }
