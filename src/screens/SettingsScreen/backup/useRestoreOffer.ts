@@ -1,9 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useSetAtom} from 'jotai';
 import {useEffect, useEffectEvent, useRef} from 'react';
 
 import type {CloudBackup} from '@/api/backups';
-import {toastAtom} from '@/atoms/toast';
 import {useCloudBackups} from '@/hooks/backups';
 import {useNotebookCounts} from '@/hooks/notebook';
 import {useSession} from '@/hooks/session';
@@ -16,15 +14,12 @@ export function useRestoreOffer(
   const sessionStatus = useSession().data?.status;
   const {data: counts} = useNotebookCounts();
   const {data: backups, isSuccess, isFetching} = useCloudBackups();
-  const setToast = useSetAtom(toastAtom);
   const wasSignedOutRef = useRef(false);
   const isReady = isFocused && isSuccess && !isFetching;
 
   const offerLatestBackup = useEffectEvent(() => {
     const latestBackup = backups?.[0];
     if (latestBackup !== undefined && counts?.mapCount === 0) {
-      // The sign-in toast would cover the backup's date and counts.
-      setToast(null);
       onOffer(latestBackup);
     }
   });
