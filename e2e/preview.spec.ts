@@ -1,13 +1,8 @@
-import type {Page} from '@playwright/test';
-
+import {openMap} from './support/navigation';
 import {expect, test} from './support/test';
 
 /** No marker of "Chicago coffee" and no control covers this point. */
 const EMPTY_POSITION = {x: 350, y: 240};
-
-function openChicagoMap(page: Page): Promise<void> {
-  return page.getByRole('button', {name: /^Chicago coffee/}).click();
-}
 
 test('opens empty, like a fresh install', async ({app, page}) => {
   await app.open();
@@ -28,7 +23,7 @@ test('reports a held pointer on the map as a long press', async ({
   page,
 }) => {
   await app.open({data: 'everyday'});
-  await openChicagoMap(page);
+  await openMap(page);
 
   await app.longPressMap(EMPTY_POSITION);
 
@@ -52,6 +47,14 @@ test.describe('dev panel', () => {
     await expect(
       page.frameLocator('iframe').getByRole('button', {name: 'Show list'}),
     ).toBeVisible();
+  });
+
+  test('replaces the data with the sample maps', async ({page}) => {
+    await page.getByRole('button', {name: 'Load sample data'}).click();
+
+    await expect(
+      page.frameLocator('iframe').getByText('5 of 100 maps'),
+    ).toBeVisible({timeout: 60_000});
   });
 
   test('erases all data', async ({page}) => {

@@ -13,11 +13,11 @@ const services = createBrowserServices(() => DEFAULT_SETTINGS);
 /** op-sqlite's web build cannot delete a database file. */
 async function eraseDatabase(): Promise<void> {
   const connection = await services.database.openConnection();
-  const tables = await connection.execute(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  const schemaObjects = await connection.execute(
+    "SELECT type, name FROM sqlite_schema WHERE type IN ('table', 'view') AND name NOT LIKE 'sqlite%'",
   );
-  for (const {name} of tables) {
-    await connection.execute(`DROP TABLE IF EXISTS "${name}"`);
+  for (const {type, name} of schemaObjects) {
+    await connection.execute(`DROP ${type} IF EXISTS "${name}"`);
   }
   await connection.execute('PRAGMA user_version = 0');
   await connection.close();
