@@ -119,13 +119,13 @@ test('column chooser', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('import-columns');
   for (const [index, name] of ['Longitude', 'Latitude', 'Title'].entries()) {
     await getButton(page, `Column ${index + 1}: Add to note`).click();
-    await page.getByRole('checkbox', {name}).click();
+    await page.getByRole('radio', {name}).click();
     await app.waitUntilIdle();
   }
   await captureScreenshot('import-columns-chosen');
   await getButton(page, 'Column 4: Add to note').click();
   await captureScreenshot('import-column-field');
-  await page.getByRole('checkbox', {name: 'Note', exact: true}).click();
+  await page.getByRole('radio', {name: 'Note', exact: true}).click();
   await getButton(page, 'Continue').click();
   await captureScreenshot('import-csv-ready');
 });
@@ -143,7 +143,7 @@ test('encoding', async ({app, page, captureScreenshot}) => {
   await captureScreenshot('import-wrong-encoding');
   await getButton(page, 'Letters look wrong?').click();
   await captureScreenshot('import-encodings');
-  await page.getByRole('checkbox', {name: 'Central European'}).click();
+  await page.getByRole('radio', {name: 'Central European'}).click();
   await expect(page.getByText('Łódź · Gdańsk · Wrocław')).toBeVisible();
   await captureScreenshot('import-encoding-chosen');
 
@@ -157,7 +157,7 @@ test('encoding', async ({app, page, captureScreenshot}) => {
   await expect(getButton(page, 'Split into 12 maps')).toBeVisible();
   await captureScreenshot('import-csv-over-limit');
   await getButton(page, 'Letters look wrong?').click();
-  await page.getByRole('checkbox', {name: 'Greek'}).click();
+  await page.getByRole('radio', {name: 'Greek'}).click();
   await expect(getButton(page, 'Use Automatic')).toBeVisible();
   await captureScreenshot('import-encoding-refused');
 });

@@ -11,10 +11,11 @@ import {Icon} from './Icon';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Makes the chip a checkbox. Without it the chip is a button. */
+  /** Gives the chip its `selectionRole`. Without it the chip is a button. */
   isSelected?: boolean;
   leadingGlyph?: LucideIcon;
   trailingGlyph?: LucideIcon;
+  selectionRole?: 'checkbox' | 'radio';
   isAccented?: boolean;
   isFloating?: boolean;
   accessibilityLabel?: string;
@@ -26,6 +27,7 @@ export function Chip({
   isSelected,
   leadingGlyph,
   trailingGlyph,
+  selectionRole = 'checkbox',
   isAccented = isSelected,
   isFloating = false,
   accessibilityLabel = label,
@@ -36,7 +38,7 @@ export function Chip({
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}

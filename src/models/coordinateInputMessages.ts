@@ -8,7 +8,7 @@ export type CoordinateInputFailure = Exclude<
 export const COORDINATE_INPUT_MESSAGES: Record<CoordinateInputFailure, string> =
   {
     shortLink:
-      'Short links hold no position. Open the link, then copy the place’s coordinates or the full address from your browser.',
+      'Short links hold no position. Open the link, then copy the place’s coordinates or the full link from your browser.',
     linkWithoutPosition:
       'This link holds no position. Open it, then copy the place’s coordinates instead.',
     notPosition:

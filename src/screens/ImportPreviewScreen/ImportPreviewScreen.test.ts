@@ -4,11 +4,7 @@ import {readFileSync} from 'node:fs';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {buildKml, buildZip} from '../../../test/fixtures/import/generatedFiles';
 import {PORTO_DOCUMENT, openImportPreview} from '../../../test/importPreview';
-import {
-  pressButton,
-  pressCheckbox,
-  pressRadio,
-} from '../../../test/interactions';
+import {pressButton, pressRadio, pressRadio} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {readMapBooks, seedMapBook} from '../../../test/seed';
 
@@ -64,11 +60,11 @@ describe('the preview', () => {
     );
 
     await pressButton('Column 1: Add to note');
-    await pressCheckbox('Longitude');
+    await pressRadio('Longitude');
     await pressButton('Column 2: Add to note');
-    await pressCheckbox('Latitude');
+    await pressRadio('Latitude');
     await pressButton('Column 3: Add to note');
-    await pressCheckbox('Title');
+    await pressRadio('Title');
     await pressButton('Continue');
 
     expect(await screen.findByText('47.25000, 11.50000')).toBeOnTheScreen();
@@ -83,7 +79,7 @@ describe('the preview', () => {
 
     await pressButton('Columns');
     await pressButton('Place: Add to note');
-    await pressCheckbox('Title');
+    await pressRadio('Title');
     await pressButton('Continue');
 
     await screen.findByText('1 marker ready');
@@ -140,7 +136,7 @@ describe('the encoding choice', () => {
   async function chooseEncoding(bytes: Uint8Array, encodingLabel: string) {
     await openImportPreview(bytes, undefined, 'poi.csv');
     await pressButton('Letters look wrong?');
-    await pressCheckbox(encodingLabel);
+    await pressRadio(encodingLabel);
   }
 
   it('corrects the titles', async () => {

@@ -14,11 +14,12 @@ export function ChoiceChips<Value>({
   onSelect,
 }: ChoiceChipsProps<Value>) {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
       {[...labels].map(([value, label]) => (
         <Chip
           key={label}
           label={label}
+          selectionRole="radio"
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
         />

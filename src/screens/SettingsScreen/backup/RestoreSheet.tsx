@@ -28,6 +28,7 @@ export function RestoreSheet({
   const {data: phoneCounts} = useNotebookCounts();
   const [isSaving, setIsSaving] = useState(false);
   const [savedSummary, setSavedSummary] = useState<BackupSummary | null>(null);
+  const hasMaps = phoneCounts?.mapCount !== 0;
 
   if (isSaving) {
     return (
@@ -43,7 +44,7 @@ export function RestoreSheet({
       onDismiss={onCancel}
       footer={
         <>
-          {savedSummary === null && phoneCounts?.mapCount !== 0 && (
+          {savedSummary === null && hasMaps && (
             <Button
               variant="text"
               size="compact"
@@ -58,7 +59,7 @@ export function RestoreSheet({
             }
             primary={
               <Button
-                variant="destructive"
+                variant={hasMaps ? 'destructive' : 'primary'}
                 label="Replace everything"
                 onPress={onConfirm}
               />
