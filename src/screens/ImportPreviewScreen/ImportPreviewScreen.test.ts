@@ -4,7 +4,7 @@ import {readFileSync} from 'node:fs';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {buildKml, buildZip} from '../../../test/fixtures/import/generatedFiles';
 import {PORTO_DOCUMENT, openImportPreview} from '../../../test/importPreview';
-import {pressButton, pressRadio, pressRadio} from '../../../test/interactions';
+import {pressButton, pressRadio} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {readMapBooks, seedMapBook} from '../../../test/seed';
 
