@@ -12,7 +12,8 @@ from tests.api import build_headers
 DATA = '{"maps": [{"name": "Lisbon 🌍"}]}'.encode()
 IMAGE = b"\xff\xd8 first image"
 OTHER_IMAGE = b"\xff\xd8 other image"
-LARGE_IMAGE = Random(1).randbytes(1_000_000)
+# Half of it exceeds the write buffer of DirectoryStorage, and so reaches the disk.
+LARGE_IMAGE = Random(1).randbytes(3_000_000)
 
 
 def create_purchase_token():

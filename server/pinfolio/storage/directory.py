@@ -13,6 +13,8 @@ import gevent
 from pinfolio.storage.interface import StorageError
 
 OWNER_ONLY_MODE = 0o700
+# A usual image is then stored with one switch to the thread pool.
+CHUNKS_PER_WRITE = 4
 
 
 class DirectoryStorage:
@@ -23,13 +25,17 @@ class DirectoryStorage:
     def write_file(self, account_id: UUID, name: str, chunks: Iterable[bytes]) -> None:
         final_path = self._get_account_directory(account_id) / name
         partial_path = self._partial_directory / uuid4().hex
+        # In the worker's own thread, a disk write would block all of its other requests.
+        thread_pool = gevent.get_hub().threadpool
+        buffered_chunks: list[bytes] = []
         with self._access_root_directory():
-            self._partial_directory.mkdir(OWNER_ONLY_MODE, exist_ok=True)
             try:
-                with partial_path.open("wb") as file:
-                    file.writelines(chunks)
-                # In the worker's own thread, fsync would block all of its other requests.
-                gevent.get_hub().threadpool.apply(_commit_file, (partial_path, final_path))
+                for chunk in chunks:
+                    buffered_chunks.append(chunk)
+                    if len(buffered_chunks) == CHUNKS_PER_WRITE:
+                        thread_pool.apply(_append_chunks, (partial_path, buffered_chunks))
+                        buffered_chunks = []
+                thread_pool.apply(_commit_file, (partial_path, buffered_chunks, final_path))
             finally:
                 partial_path.unlink(missing_ok=True)
 
@@ -78,7 +84,14 @@ def _list_directory(directory: Path) -> list[Path]:
         return []
 
 
-def _commit_file(partial_path: Path, final_path: Path) -> None:
+def _append_chunks(path: Path, chunks: list[bytes]) -> None:
+    path.parent.mkdir(OWNER_ONLY_MODE, exist_ok=True)
+    with path.open("ab") as file:
+        file.writelines(chunks)
+
+
+def _commit_file(partial_path: Path, last_chunks: list[bytes], final_path: Path) -> None:
+    _append_chunks(partial_path, last_chunks)
     _sync_to_disk(partial_path)
     final_path.parent.mkdir(OWNER_ONLY_MODE, exist_ok=True)
     partial_path.replace(final_path)
