@@ -47,7 +47,9 @@ export function formatCoordinateParameter({
 
 /** A decimal with at most 7 fraction digits (about 1 cm) and no exponent. */
 export function formatDegrees(value: number): string {
-  return formatFixed(value, 7).replace(/\.?0+$/, '');
+  const fixedText = value.toFixed(7);
+  const shortestText = String(Number(fixedText));
+  return shortestText.includes('e') ? fixedText : shortestText;
 }
 
 function formatFixed(value: number, fractionDigitCount: number): string {
