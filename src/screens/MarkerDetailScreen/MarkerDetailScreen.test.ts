@@ -65,6 +65,14 @@ it('shows the changes after an edit', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows the tags past the sixth on request', async () => {
+  await openMarkerDetail({tags: ['a', 'b', 'c', 'd', 'e', 'f', 'seventh']});
+
+  await pressButton('Show all 7');
+
+  expect(screen.getByText('seventh')).toBeOnTheScreen();
+});
+
 it('expands a truncated note', async () => {
   await openMarkerDetail({note: 'A long note'});
   const note = screen.getByText('A long note');

@@ -1,13 +1,14 @@
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Badge} from '@/components/Badge';
 import {MarkerDisc} from '@/components/MarkerDisc';
 import {useMapBook} from '@/hooks/mapBooks';
 import {useCurrentDate} from '@/hooks/useCurrentDate';
 import {useDistanceFormatter} from '@/hooks/useDistanceFormatter';
-import {formatRelativeTime} from '@/models/formatting';
+import {formatRelativeTime, preventLineBreaks} from '@/models/formatting';
 import type {Marker} from '@/models/marker';
+
+import {TagBadges} from '../components/TagBadges';
 
 interface HeaderSectionProps {
   marker: Marker;
@@ -31,19 +32,17 @@ export function HeaderSection({marker}: HeaderSectionProps) {
             {marker.title}
           </AppText>
           <AppText variant="caption" color="textTertiary">
-            {[mapBook?.name, formatDistanceTo(marker), updatedText]
+            {[
+              mapBook?.name,
+              formatDistanceTo(marker),
+              preventLineBreaks(updatedText),
+            ]
               .filter(Boolean)
               .join(' · ')}
           </AppText>
         </View>
       </View>
-      {marker.tags.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {marker.tags.map(tag => (
-            <Badge key={tag} label={tag} />
-          ))}
-        </View>
-      )}
+      {marker.tags.length > 0 && <TagBadges tags={marker.tags} />}
     </View>
   );
 }
