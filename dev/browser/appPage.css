@@ -30,10 +30,16 @@ input::-webkit-search-cancel-button {
 /* An HTML input has an intrinsic width, which a native text input lacks. */
 input {
   min-width: 0;
+  text-overflow: ellipsis;
 }
 
 .preview-status {
   margin: auto;
   color: var(--color-textTertiary);
   font: 14px PretendardStd-Medium;
+}
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
 }

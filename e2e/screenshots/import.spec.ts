@@ -48,9 +48,11 @@ test('preview, progress and result', async ({app, page, captureScreenshot}) => {
   await expect(getButton(page, 'Import')).toBeVisible();
   await captureScreenshot('import-ready');
   await getButton(page, '2 skipped').click();
+  await page.getByText('A line, area or track').scrollIntoViewIfNeeded();
   await captureScreenshot('import-skipped');
   await getButton(page, '2 skipped').click();
   await getButton(page, '1 adjusted').click();
+  await page.getByText('Had no name').scrollIntoViewIfNeeded();
   await captureScreenshot('import-adjusted');
 
   await getButton(page, 'Import').click();

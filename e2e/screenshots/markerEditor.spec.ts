@@ -207,10 +207,11 @@ test('limits', async ({app, page, captureScreenshot}) => {
 
 test('full map', async ({app, page, captureScreenshot}) => {
   await app.open({data: 'extremes', settings: {location: 'granted'}});
-  // Add is enabled until the markers have been read.
+  await expect(page.getByText('100 of 100 maps')).toBeVisible();
+  // Add is enabled until the marker count has been read.
   await app.updateSettings({
     databaseReads: 'slow',
-    faultSqlPattern: 'coverImagePath',
+    faultSqlPattern: 'AS markerCount',
   });
   await openMap(page, LONGEST_MAP_NAME);
   await getButton(page, 'Add at my location').click();

@@ -77,6 +77,7 @@ export function Button({
       className={clsx(
         'items-center justify-center py-2',
         SIZE_CLASSES[size],
+        size === 'floating' && isDisabled && 'border border-floatingBorder',
         classes,
         className,
       )}>

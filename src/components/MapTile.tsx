@@ -23,7 +23,7 @@ interface MapTileProps {
 
 /** A map's thumbnail: its markers plotted as dots on a tint of its color. */
 export function MapTile({color, coordinates, size}: MapTileProps) {
-  const {surface} = useThemeColors();
+  const {white} = useThemeColors();
   const points = projectToUnitSquare(coordinates ?? []);
   const dotRadius = points.length > DENSE_MARKER_COUNT ? 2.6 : 3.4;
 
@@ -47,7 +47,8 @@ export function MapTile({color, coordinates, size}: MapTileProps) {
             cy={PLOT_INSET + y * PLOT_SIZE}
             r={dotRadius}
             fill={color}
-            stroke={surface}
+            stroke={white}
+            strokeOpacity={0.7}
             strokeWidth={0.9}
           />
         ))}

@@ -10,11 +10,11 @@ import {MarkerPin} from './MarkerPin';
 /** An illustration of three overlapping maps. */
 export function MapTileFan() {
   return (
-    <View aria-hidden className="h-[136px] w-[264px] items-center">
-      <View className="absolute left-2 top-7 -rotate-12">
+    <View aria-hidden className="h-36 w-[272px] items-center">
+      <View className="absolute left-0 top-7 -rotate-12">
         <PinnedTile iconId="coffee" color={PALETTE_HEX.orange} size={88} />
       </View>
-      <View className="absolute right-2 top-7 rotate-12">
+      <View className="absolute right-0 top-7 rotate-12">
         <PinnedTile iconId="mountain" color={PALETTE_HEX.green} size={88} />
       </View>
       <PinnedTile iconId="star" color={PALETTE_HEX.blue} size={104} />

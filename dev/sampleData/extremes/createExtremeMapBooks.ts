@@ -96,7 +96,7 @@ function createLargestMarker(): SampleMarker {
     ),
     tags: Array.from({length: MAX_TAGS_PER_MARKER}, (_, index) =>
       repeatToLength(
-        `${index + 1} reasons to come back once more`,
+        `${index + 10} reasons to come back again`,
         MAX_TAG_LENGTH,
       ),
     ),

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 
+import {BottomFade} from '@/components/BottomFade';
 import {Screen} from '@/components/Screen';
 import {MAX_MARKERS_PER_MAP} from '@/models/limits';
 import type {MapBookSummary} from '@/models/mapBook';
@@ -130,6 +131,7 @@ export function MapViewContent({mapId, mapBook, markers}: MapViewContentProps) {
           <FilterSummaryPill filter={filter} />
         )}
       </View>
+      {isListMode && !selection.isActive && <BottomFade />}
       {selection.isActive ? (
         <SelectionActionsSection
           isDisabled={selection.selectedMarkers.length === 0}

@@ -74,7 +74,7 @@ describe('at the current location', () => {
     await pressButton('Add at my location');
 
     expect(
-      await screen.findByText(/^Couldn’t get your location. Paste/),
+      await screen.findByText(/^Couldn’t find your location. Paste/),
     ).toBeOnTheScreen();
   });
 

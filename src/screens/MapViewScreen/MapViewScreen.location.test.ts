@@ -110,7 +110,7 @@ it('suggests pasting instead of a long press in list mode', async () => {
   await pressButton('Add at my location');
 
   expect(
-    await screen.findByText(/^Couldn’t get your location. Paste/),
+    await screen.findByText(/^Couldn’t find your location. Paste/),
   ).toBeOnTheScreen();
 });
 

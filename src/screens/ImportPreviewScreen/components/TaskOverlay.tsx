@@ -38,8 +38,8 @@ export function TaskOverlay({task}: {task: ImportTask}) {
         <Button label="Continue" onPress={() => showResult(state.result)} />
       }>
       <AppText color="textSecondary">
-        Everything else was imported. These markers had a photo that is damaged
-        or in a format Pinfolio can’t read:
+        Everything else was imported. A photo that is damaged or in a format
+        Pinfolio can’t read was left out of:
       </AppText>
       <AppText variant="bodyStrong">
         {formatNames([...new Set(failedImageTitles)], MAX_LISTED_TITLES)}

@@ -4,7 +4,11 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {MapBookTile} from '@/modals/MapBookTile';
-import {formatCount, formatRelativeTime} from '@/models/formatting';
+import {
+  formatCount,
+  formatRelativeTime,
+  preventLineBreaks,
+} from '@/models/formatting';
 import type {MapBookSummary} from '@/models/mapBook';
 
 interface MapCardProps {
@@ -25,7 +29,7 @@ export function MapCard({mapBook, currentDate, onEdit, onOpen}: MapCardProps) {
         aria-label={`${mapBook.name}, ${markerCountText}, updated ${updatedText}`}
         accessibilityHint={mapBook.purpose ?? undefined}
         onPress={onOpen}
-        className="min-h-24 flex-row items-center gap-3 rounded-xl border border-divider bg-surface py-[11px] pl-[11px] pr-11 active:bg-fill">
+        className="min-h-24 flex-row items-center gap-2.5 rounded-xl border border-divider bg-surface py-[11px] pl-[11px] pr-10 active:bg-fill">
         <MapBookTile mapBook={mapBook} size={72} />
         <View className="flex-1 gap-px">
           <AppText variant="bodyStrong" numberOfLines={2}>
@@ -37,7 +41,7 @@ export function MapCard({mapBook, currentDate, onEdit, onOpen}: MapCardProps) {
             </AppText>
           )}
           <AppText variant="caption" color="textTertiary">
-            {markerCountText} · {updatedText}
+            {markerCountText} · {preventLineBreaks(updatedText)}
           </AppText>
         </View>
       </Pressable>

@@ -10,9 +10,8 @@ import {Icon} from '@/components/Icon';
 import {type Coordinate, formatCoordinate} from '@/models/coordinate';
 import type {CoordinateInput} from '@/models/coordinateInput';
 import {COORDINATE_INPUT_MESSAGES} from '@/models/coordinateInputMessages';
+import {preventLineBreaks} from '@/models/formatting';
 import {FLOATING_SHADOW} from '@/theme/shadows';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface CoordinateInputResultProps {
   input: CoordinateInput;
@@ -55,7 +54,7 @@ export function CoordinateInputResult({
       <Icon glyph={MapPinPlus} color="accent" />
       <View className="flex-1">
         <AppText variant="button" color="accent">
-          Add a marker at {positionText.replace(' ', NO_BREAK_SPACE)}
+          Add a marker at {preventLineBreaks(positionText)}
         </AppText>
         {input.title !== null && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>

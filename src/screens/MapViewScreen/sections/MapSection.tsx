@@ -100,7 +100,10 @@ export function MapSection({
         markers={matchingMarkers}
         selectedMarkerId={selectedMarkerId}
         renderMarker={renderMarkerPin}
-        showsUserLocation={location.isPermissionGranted}
+        showsUserLocation={
+          location.isPermissionGranted &&
+          location.failure !== 'servicesDisabled'
+        }
         onPress={() => selectMarker(null)}
         onLongPress={onLongPress}
         onMarkerPress={selectMarker}

@@ -40,7 +40,7 @@ const BANNERS = {
   locationUnavailableInList: {
     tone: 'warning',
     glyph: LocateOff,
-    message: 'Couldn’t get your location. Paste a map link above.',
+    message: 'Couldn’t find your location. Paste a map link above.',
   },
   timeout: {
     tone: 'warning',

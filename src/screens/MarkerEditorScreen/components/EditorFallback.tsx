@@ -36,7 +36,7 @@ export function EditorFallback({
       return (
         <DeletedPanel
           title={`This ${recordName} was deleted`}
-          action={{label: 'Back', onPress: navigation.goBack}}
+          action={{label: 'Go back', onPress: navigation.goBack}}
         />
       );
     }

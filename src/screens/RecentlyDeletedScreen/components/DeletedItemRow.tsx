@@ -64,7 +64,7 @@ export function DeletedItemRow({
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {getOriginText(item)}
           </AppText>
           <AppText

@@ -3,9 +3,10 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {formatFileSize} from '@/models/fileSize';
+import {preventLineBreaks} from '@/models/formatting';
 import type {NotebookCounts} from '@/models/notebookContents';
 
-import {formatCounts, preventLineBreaks} from './messages';
+import {formatCounts} from './messages';
 
 interface BackupDescriptionProps {
   title: string;

@@ -51,7 +51,7 @@ export function CloudBackupList({onRestore, onDelete}: CloudBackupListProps) {
         <AppText
           color="textSecondary"
           className="mt-1 max-w-[280px] text-center">
-          Choose Back up now on the phone that has your maps.
+          Choose “Back up now” on the phone that has your maps.
         </AppText>
       </View>
     );

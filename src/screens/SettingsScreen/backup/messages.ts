@@ -8,6 +8,7 @@ import {
   formatDate,
   formatNumber,
   formatRelativeTime,
+  preventLineBreaks,
 } from '@/models/formatting';
 import type {NotebookCounts} from '@/models/notebookContents';
 
@@ -90,8 +91,4 @@ function formatImagePosition({
   totalCount,
 }: NonNullable<BackupProgress['images']>): string {
   return `${formatNumber(Math.min(completedCount + 1, totalCount))} of ${formatNumber(totalCount)}`;
-}
-
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
 }

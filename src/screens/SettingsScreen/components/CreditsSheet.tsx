@@ -8,10 +8,10 @@ const CREDITS = [
   {subject: 'Maps and Street View', source: '© Google'},
   {
     subject: 'Route data',
-    source: '© OpenStreetMap contributors, Open Database Licence',
+    source: '© OpenStreetMap contributors, Open Database License',
   },
-  {subject: 'Typeface', source: 'Pretendard, SIL Open Font Licence'},
-  {subject: 'Icons', source: 'Lucide, ISC Licence'},
+  {subject: 'Typeface', source: 'Pretendard, SIL Open Font License'},
+  {subject: 'Icons', source: 'Lucide, ISC License'},
 ];
 
 interface CreditsSheetProps {

@@ -52,7 +52,7 @@ export function PanoramaSection({coordinate}: PanoramaSectionProps) {
         glyph={Binoculars}
         title="No Street View here"
         message="There are no street photos near this marker."
-        action={{label: 'Back', onPress: navigation.goBack}}
+        action={{label: 'Go back', onPress: navigation.goBack}}
       />
     );
   }
